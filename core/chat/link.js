@@ -1,0 +1,107 @@
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 15_000;
+const ANSWER_TIMEOUT_MS = 8000;
+const PING_EVERY_MS = 15_000;
+const POLL_WHILE_DOWN_MS = 3000;
+// A frame can be lost between two server processes with the socket none the wiser.
+const POLL_WHILE_UP_MS = 30_000;
+
+/**
+ * Keeps a client current: a socket that reconnects with backoff and notices when it is dead, and
+ * `catchUp` calls that cover whatever the socket missed. `catchUp` returns a promise and never rejects.
+ */
+export const openLink = ({ url, hello, WebSocket, clock, onFrame, onConnection, catchUp }) => {
+    let socket;
+    let socketTimer;
+    let pollTimer;
+    let failures = 0;
+    let connected = false;
+    let closed = false;
+
+    const after = (delay, action) => {
+        clock.clearTimeout(socketTimer);
+        socketTimer = clock.setTimeout(action, delay);
+    };
+
+    const pollLater = () => {
+        clock.clearTimeout(pollTimer);
+        if (!closed) pollTimer = clock.setTimeout(poll, connected ? POLL_WHILE_UP_MS : POLL_WHILE_DOWN_MS);
+    };
+
+    const poll = () => {
+        clock.clearTimeout(pollTimer);
+        catchUp().then(pollLater);
+    };
+
+    const setConnected = (value) => {
+        if (connected === value) return;
+        connected = value;
+        onConnection?.(value);
+        pollLater();
+    };
+
+    const drop = () => {
+        if (socket) {
+            socket.onopen = socket.onmessage = socket.onclose = null;
+            socket.close();
+        }
+        socket = null;
+        setConnected(false);
+    };
+
+    const retry = () => {
+        drop();
+        // The jitter keeps a restarted server from meeting all its clients at once.
+        const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++);
+        after(ceiling * (0.5 + Math.random() / 2), connect);
+    };
+
+    const ping = () => {
+        after(ANSWER_TIMEOUT_MS, retry);
+        socket.send('{"type":"ping"}');
+    };
+
+    const receive = ({ data }) => {
+        const frame = JSON.parse(data);
+        after(PING_EVERY_MS, ping);
+        if (frame.type === 'ready') {
+            failures = 0;
+            setConnected(true);
+            poll();
+        }
+        onFrame(frame);
+    };
+
+    const connect = () => {
+        drop();
+        after(ANSWER_TIMEOUT_MS, retry);
+        try {
+            socket = new WebSocket(url);
+        } catch {
+            // Some in-app browsers forbid sockets outright; polling carries on.
+            return;
+        }
+        socket.onopen = () => socket.send(JSON.stringify({ type: 'hello', ...hello }));
+        socket.onmessage = receive;
+        socket.onclose = retry;
+        socket.onerror = () => {};
+    };
+
+    connect();
+    pollLater();
+
+    return {
+        /** After sleep or a network change the socket may look open and be dead, so replace it. */
+        wake() {
+            failures = 0;
+            connect();
+            poll();
+        },
+        close() {
+            closed = true;
+            drop();
+            clock.clearTimeout(socketTimer);
+            clock.clearTimeout(pollTimer);
+        },
+    };
+};

@@ -1,0 +1,41 @@
+/** Which ready-made notes each side has. Ids are stored with messages, so none is renamed or removed. */
+const NOTE_IDS = {
+    sender: {
+        car: ['car.move', 'car.blocked', 'car.lights', 'car.window', 'car.damage', 'car.tow'],
+        bike: ['bike.move', 'bike.fallen', 'bike.unlocked', 'bike.found'],
+        pet: ['pet.found', 'pet.loose', 'pet.safe', 'pet.hurt'],
+        bag: ['bag.found', 'bag.handed-in', 'bag.mix-up'],
+        door: ['door.here', 'door.delivery', 'door.open', 'door.noise'],
+        other: ['other.found', 'other.move', 'other.problem'],
+        any: ['any.urgent', 'any.thanks'],
+    },
+    owner: {
+        car: ['reply.car.moved'],
+        bike: ['reply.bike.moved'],
+        pet: ['reply.pet.stay'],
+        bag: ['reply.bag.desk'],
+        door: ['reply.door.leave'],
+        other: [],
+        any: ['reply.now', 'reply.five', 'reply.fifteen', 'reply.away', 'reply.where', 'reply.thanks'],
+    },
+};
+
+/** The notes that a side may send on a code of this purpose, in the order they are shown. */
+export const noteIdsFor = (side, purpose) => {
+    const { [purpose]: specific, any } = NOTE_IDS[side];
+    return side === 'sender' ? [...specific, ...any] : [...any, ...specific];
+};
+
+/** Every note as `{id, side, purpose}`, the purpose being `any` for those offered on all codes. */
+export const listNotes = () =>
+    Object.entries(NOTE_IDS).flatMap(([side, byPurpose]) =>
+        Object.entries(byPurpose).flatMap(([purpose, ids]) => ids.map((id) => ({ id, side, purpose }))),
+    );
+
+/** `strings` is one language's file from `locales/`. */
+export const notesFor = (side, purpose, strings) =>
+    noteIdsFor(side, purpose).map((id) => ({ id, text: strings.notes[id] }));
+
+/** What a message says to one reader: the note in their language, then the free text. */
+export const messageLines = (message, strings) =>
+    [message.noteId && strings.notes[message.noteId], message.text].filter(Boolean);

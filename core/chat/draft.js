@@ -8,6 +8,18 @@ export const EMPTY_DRAFT = { noteId: null, text: '' };
 
 export const editDraft = ({ noteId, text }, change) => ({ noteId, text, ...change });
 
+export const saysTheSame = (draft, other) =>
+    draft.noteId === other.noteId && draft.text.trim() === other.text.trim();
+
+/** What is left of a draft once `sent` is stored: only what was chosen or typed since. */
+export const withoutSent = ({ noteId, text }, sent) => ({
+    noteId: noteId === sent.noteId ? null : noteId,
+    text: text.startsWith(sent.text) ? text.slice(sent.text.length).trim() : text,
+});
+
+/** After these errors the server may hold the message all the same. */
+export const mayHaveArrived = ({ code }) => ['offline', 'unavailable', 'internal'].includes(code);
+
 /** Why a draft cannot be sent, as a key of a language's `errors`, or null. */
 export const draftProblem = ({ noteId, text }) => {
     const length = textLength(text);

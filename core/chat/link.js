@@ -8,7 +8,8 @@ const POLL_WHILE_UP_MS = 30_000;
 
 /**
  * Keeps a client current: a socket that reconnects with backoff and notices when it is dead, and
- * `catchUp` calls that cover whatever the socket missed. `catchUp` returns a promise and never rejects.
+ * `catchUp` calls that cover whatever the socket missed. `catchUp` returns a promise that never rejects,
+ * and resolves with `false` to be called again soon.
  */
 export const openLink = ({ url, hello, WebSocket, clock, onFrame, onConnection, catchUp }) => {
     let socket;
@@ -20,17 +21,18 @@ export const openLink = ({ url, hello, WebSocket, clock, onFrame, onConnection, 
 
     const after = (delay, action) => {
         clock.clearTimeout(socketTimer);
-        socketTimer = clock.setTimeout(action, delay);
+        if (!closed) socketTimer = clock.setTimeout(action, delay);
     };
 
-    const pollLater = () => {
+    const pollLater = (caughtUp) => {
+        const delay = connected && caughtUp !== false ? POLL_WHILE_UP_MS : POLL_WHILE_DOWN_MS;
         clock.clearTimeout(pollTimer);
-        if (!closed) pollTimer = clock.setTimeout(poll, connected ? POLL_WHILE_UP_MS : POLL_WHILE_DOWN_MS);
+        if (!closed) pollTimer = clock.setTimeout(poll, delay);
     };
 
     const poll = () => {
         clock.clearTimeout(pollTimer);
-        catchUp().then(pollLater);
+        if (!closed) catchUp().then(pollLater);
     };
 
     const setConnected = (value) => {
@@ -74,6 +76,7 @@ export const openLink = ({ url, hello, WebSocket, clock, onFrame, onConnection, 
 
     const connect = () => {
         drop();
+        if (closed) return;
         after(ANSWER_TIMEOUT_MS, retry);
         try {
             socket = new WebSocket(url);

@@ -1,5 +1,15 @@
 import { ROOM_LIFETIME_MS } from '../limits.js';
-import { draftProblem, editDraft, EMPTY_DRAFT, isInThread, retryIfLost, toSendError } from './draft.js';
+import {
+    draftProblem,
+    editDraft,
+    EMPTY_DRAFT,
+    isInThread,
+    mayHaveArrived,
+    retryIfLost,
+    saysTheSame,
+    toSendError,
+    withoutSent,
+} from './draft.js';
 import { openLink } from './link.js';
 import { createServerClock } from './serverClock.js';
 import { EMPTY_THREAD, lastUnreadPosition, mergeIntoThread, roomIdOf, timeLeft } from './thread.js';
@@ -14,6 +24,8 @@ export const senderPhase = ({ inactive, room }, serverNow) => {
     return timeLeft(room, serverNow) ? 'open' : 'ended';
 };
 
+const closedLongAgo = ({ room, now }) => Date.parse(now) - Date.parse(room?.closedAt) > ROOM_LIFETIME_MS;
+
 /**
  * One sender's chat on one code, for the page and the app alike.
  *
@@ -21,31 +33,50 @@ export const senderPhase = ({ inactive, room }, serverNow) => {
  * API's error or, when no API answer came, `{code: 'offline'}`. `saved` is the last object given to
  * `save`, if any. `randomId()` gives at least 22 random URL-safe characters. `clock` has `now`,
  * `setTimeout` and `clearTimeout`.
+ *
+ * The state is a thread with `draft`, `error`, `sending`, `ending`, `inactive`, `resuming` (a saved chat
+ * has yet to load) and `unreachable` (the last try to fetch news got none).
  */
 export const createSenderChat = ({ slug, socketUrl, request, WebSocket, saved, save, randomId, clock }) => {
     const senderToken = saved?.senderToken ?? randomId();
     const serverClock = createServerClock(clock);
     const listeners = new Set();
     let roomId = saved?.roomId;
+    let leftRoomId;
+    // The last draft sent with no word of its fate. Once any chat it opened is over, a resend is a new message.
+    let attempt = clock.now() - saved?.attempt?.at < ROOM_LIFETIME_MS ? saved.attempt : null;
+    let lastSaved;
     let link;
     let visible = false;
     let stopped = false;
     let reading = false;
+
+    /** A draft that says what the attempt said is that attempt, however it was edited in between. */
+    const withAttemptId = (draft) =>
+        attempt && saysTheSame(draft, attempt) ? { ...draft, clientId: attempt.clientId } : draft;
+
+    const savedDraft = withAttemptId(editDraft(saved?.draft ?? EMPTY_DRAFT));
     let state = {
         ...EMPTY_THREAD,
-        draft: saved?.draft ?? EMPTY_DRAFT,
-        error: saved?.draft?.clientId ? { code: 'offline' } : null,
+        draft: savedDraft,
+        error: savedDraft.clientId ? { code: 'offline' } : null,
         sending: false,
+        ending: false,
         inactive: false,
+        unreachable: false,
     };
 
-    const call = (method, path, body) =>
-        request(method, path, { body, authorization: `Sender ${senderToken}` });
+    const call = async (method, path, body) => {
+        const askedAt = clock.now();
+        const answer = await request(method, path, { body, authorization: `Sender ${senderToken}` });
+        serverClock.observe(answer, askedAt);
+        return answer;
+    };
 
     /** A socket costs bytes on a weak link, so it is open only while there may be a chat to follow. */
     const keepLinkIfNeeded = () => {
-        const unresolved = roomId || (state.draft.clientId && state.error?.code === 'offline');
-        const needed = !stopped && !state.inactive && (state.room ? state.room.state === 'open' : unresolved);
+        const mayHaveChat = roomId || (attempt && (link || !state.sending));
+        const needed = !stopped && !state.inactive && state.room?.state !== 'closed' && mayHaveChat;
         if (needed && !link) {
             const hello = { slug, senderToken };
             link = openLink({ url: socketUrl, hello, WebSocket, clock, onFrame, catchUp });
@@ -55,68 +86,125 @@ export const createSenderChat = ({ slug, socketUrl, request, WebSocket, saved, s
         }
     };
 
+    /** Writing only on a change keeps an idle tab from undoing what another has saved. */
+    const saveIfChanged = () => {
+        const record = { senderToken, roomId, draft: state.draft, attempt };
+        const serialised = JSON.stringify(record);
+        if (serialised !== lastSaved) save(record);
+        lastSaved = serialised;
+    };
+
     const update = (change) => {
         state = { ...state, ...change };
-        if (isInThread(state.draft, state)) state = { ...state, draft: EMPTY_DRAFT, error: null };
-        save({ senderToken, roomId, draft: state.draft });
+        state.resuming = Boolean(roomId) && !state.room;
+        if (attempt && isInThread(attempt, state)) {
+            state = { ...state, draft: withoutSent(state.draft, attempt), error: null };
+            attempt = null;
+        }
+        saveIfChanged();
         keepLinkIfNeeded();
         listeners.forEach((listener) => listener(state));
         reportRead();
     };
 
+    const switchRoom = (id) => {
+        if (id === roomId) return;
+        leftRoomId = roomId;
+        roomId = id;
+        state = { ...state, ...EMPTY_THREAD };
+    };
+
     const absorb = (news) => {
-        serverClock.observe(news);
-        if (!roomId && news.room?.state === 'open') roomId = news.room.id;
-        if (roomId && roomIdOf(news) === roomId) update(mergeIntoThread(state, news));
+        const { room } = news;
+        if (!roomId && room?.state === 'open' && room.id !== leftRoomId) switchRoom(room.id);
+        const isOurs = roomId && roomIdOf(news) === roomId;
+        update({ ...(isOurs && mergeIntoThread(state, news)), unreachable: false });
     };
 
     const forgetRoom = () => {
-        roomId = undefined;
-        update({ ...EMPTY_THREAD, error: null });
+        switchRoom(undefined);
+        update({ error: state.draft.clientId ? state.error : null });
     };
 
-    const onFrame = (frame) => (frame.code === 'inactive' ? update({ inactive: true }) : absorb(frame));
+    const onFrame = (frame) => {
+        serverClock.observe(frame, -Infinity);
+        if (frame.code === 'inactive') update({ inactive: true });
+        else absorb(frame);
+    };
 
     const catchUp = async () => {
+        const asked = roomId;
         try {
-            const answer = await call('GET', roomId ? `/rooms/${roomId}/messages` : `/c/${slug}/room`);
-            const closedLongAgo =
-                Date.parse(answer.now) - Date.parse(answer.room?.closedAt) > ROOM_LIFETIME_MS;
-            if (closedLongAgo && !state.room) forgetRoom();
-            else absorb(answer);
+            const answer = await call('GET', asked ? `/rooms/${asked}/messages` : `/c/${slug}/room`);
+            if (!state.resuming || !closedLongAgo(answer)) return absorb(answer);
         } catch ({ code }) {
-            if (code === 'not_found') forgetRoom();
-            if (code === 'inactive') update({ inactive: true });
+            if (code !== 'not_found') {
+                update(code === 'inactive' ? { inactive: true } : { unreachable: true });
+                return false;
+            }
+        }
+        // The saved room is gone or long over, though another tab may have opened one since.
+        if (asked && asked === roomId) {
+            forgetRoom();
+            return catchUp();
         }
     };
 
-    const reportRead = () => {
+    const reportRead = async () => {
         const upTo = lastUnreadPosition(state, 'sender');
         if (!visible || reading || !upTo) return;
+        const messageIds = state.messages.filter(({ side }) => side === 'owner').map(({ id }) => id);
         reading = true;
-        // A failure is not retried here: the next catch-up finds the message still unread.
-        call('POST', `/rooms/${roomId}/read`, { upTo })
-            .then(catchUp, () => {})
-            .then(() => {
-                reading = false;
-                if (lastUnreadPosition(state, 'sender') > upTo) reportRead();
-            });
+        // A failure is not retried here: the next update finds the message still unread.
+        const answer = await call('POST', `/rooms/${roomId}/read`, { upTo }).catch(() => null);
+        reading = false;
+        if (answer)
+            absorb({ ...answer, messageIds, status: 'read', at: new Date(serverClock.now()).toJSON() });
     };
 
-    const post = async (path, body) => {
+    const post = (path, body) => retryIfLost(() => call('POST', path, body), clock);
+
+    const explainFailedSend = async (error) => {
+        if (error.code === 'closed' || error.code === 'not_found') await catchUp();
+        // The socket or a catch-up may have shown the message stored while its own answer was lost.
+        if (!attempt) return {};
+        if (!mayHaveArrived(error)) attempt = null;
+        const draft = withAttemptId(editDraft(state.draft));
+        return error.code === 'inactive'
+            ? { draft, inactive: true }
+            : { draft, error: toSendError(error, clock) };
+    };
+
+    const send = async () => {
+        if (state.sending) return;
+        const problem = draftProblem(state.draft);
+        if (problem) return update({ error: { code: problem } });
+        const draft = { clientId: randomId(), ...state.draft };
+        attempt = { ...draft, at: clock.now() };
+        update({ draft, sending: true, error: null });
+        let outcome;
         try {
-            const answer = await retryIfLost(() => call('POST', path, body), clock);
-            roomId = answer.room.id;
+            // Until the saved room has loaded, let the server resume it or open another.
+            const answer = await post(`/c/${slug}/messages`, { ...draft, roomId: state.room?.id });
+            switchRoom(answer.room.id);
             absorb(answer);
-            return { error: null };
         } catch (error) {
-            if (error.code === 'closed') await catchUp();
-            return error.code === 'inactive' ? { inactive: true } : { error: toSendError(error, clock) };
+            outcome = await explainFailedSend(error);
         }
+        update({ ...outcome, sending: false });
+    };
+
+    const end = async () => {
+        if (state.ending || !roomId) return;
+        update({ ending: true, error: null });
+        await post(`/rooms/${roomId}/end`, {}).then(absorb, () => {});
+        // This fetches a reply that crossed with the ending, and tells whether a lost request arrived.
+        await catchUp();
+        update({ ending: false, ...(state.room?.state === 'open' && { error: { code: 'end_failed' } }) });
     };
 
     update({});
-    if (link) catchUp();
+    if (saved) catchUp();
 
     return {
         getState: () => state,
@@ -125,21 +213,9 @@ export const createSenderChat = ({ slug, socketUrl, request, WebSocket, saved, s
             return () => listeners.delete(listener);
         },
         serverNow: serverClock.now,
-        setDraft: (change) => update({ draft: editDraft(state.draft, change), error: null }),
-        async send() {
-            if (state.sending) return;
-            const problem = draftProblem(state.draft);
-            if (problem) return update({ error: { code: problem } });
-            const draft = { clientId: randomId(), ...state.draft };
-            update({ draft, sending: true, error: null });
-            // Until the stored room is seen to be open, let the server resume it or open another.
-            const outcome = await post(`/c/${slug}/messages`, { ...draft, roomId: state.room?.id });
-            if (outcome.error && isInThread(draft, state)) outcome.error = null;
-            // Only a send that may have arrived keeps its id.
-            const refused = outcome.error && outcome.error.code !== 'offline';
-            update({ ...outcome, sending: false, draft: refused ? editDraft(state.draft) : state.draft });
-        },
-        end: async () => update(await post(`/rooms/${roomId}/end`, {})),
+        setDraft: (change) => update({ draft: withAttemptId(editDraft(state.draft, change)), error: null }),
+        send,
+        end,
         startNew: forgetRoom,
         /** Messages count as read only while this is true. */
         setVisible(value) {
@@ -147,7 +223,10 @@ export const createSenderChat = ({ slug, socketUrl, request, WebSocket, saved, s
             reportRead();
         },
         /** Call on return to the front and when the network comes back. */
-        wake: () => link?.wake(),
+        wake() {
+            if (link) link.wake();
+            else if (!stopped && !roomId) catchUp();
+        },
         stop() {
             stopped = true;
             visible = false;

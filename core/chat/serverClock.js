@@ -3,12 +3,18 @@
  * monotonic one keeps counting while a phone sleeps.
  */
 export const createServerClock = (clock) => {
-    let offset = 0;
+    let offset;
     return {
-        now: () => clock.now() + offset,
-        /** Takes the `now` of any frame or answer that has one. */
-        observe({ now }) {
-            if (now) offset = Date.parse(now) - clock.now();
+        now: () => clock.now() + (offset ?? 0),
+        /**
+         * Takes the `now` of any frame or answer that has one. The server wrote it between `askedAt` and
+         * this moment, so an answer that sat out a sleep in some buffer does not turn the clock back.
+         */
+        observe({ now }, askedAt = clock.now()) {
+            if (!now) return;
+            const least = Date.parse(now) - clock.now();
+            const most = Date.parse(now) - askedAt;
+            offset = Math.max(least, Math.min(offset ?? least, most));
         },
     };
 };

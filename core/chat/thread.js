@@ -25,6 +25,7 @@ export const newerRoom = (known, incoming) =>
     !incoming || known?.version > incoming.version ? known : { ...known, ...incoming };
 
 const withReceipts = (message, other) => ({
+    ...other,
     ...message,
     deliveredAt: message.deliveredAt ?? other?.deliveredAt ?? null,
     readAt: message.readAt ?? other?.readAt ?? null,

@@ -75,6 +75,10 @@ export default {
         replied: 'The owner replied',
         end: 'All sorted',
         newChat: 'Start a new chat',
+        resuming: 'Opening your chat…',
+        reconnecting: 'No connection. Replies will show when it is back.',
+        needsScript: 'Turn on JavaScript to send a message.',
+        inactiveHint: 'No message can be sent with it. Look for another way to reach the owner.',
     },
     errors: {
         closed: 'This chat has ended',
@@ -85,6 +89,7 @@ export default {
         offline: 'No connection. Tap to try again',
         empty: 'Choose a note or write a few words first.',
         too_long: 'Keep it to {max} characters.',
+        end_failed: 'The chat could not be ended. Please try again.',
         failed: 'That did not work. Please try again.',
     },
     card: {

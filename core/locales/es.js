@@ -75,6 +75,10 @@ export default {
         replied: 'El dueño ha respondido',
         end: 'Todo resuelto',
         newChat: 'Empezar otro chat',
+        resuming: 'Abriendo su chat…',
+        reconnecting: 'Sin conexión. Verá las respuestas cuando vuelva.',
+        needsScript: 'Active JavaScript para enviar un mensaje.',
+        inactiveHint: 'No permite enviar mensajes. Busque otra forma de avisar al dueño.',
     },
     errors: {
         closed: 'Este chat ha terminado',
@@ -85,6 +89,7 @@ export default {
         offline: 'Sin conexión. Toque para reintentar',
         empty: 'Elija una nota o escriba algo primero.',
         too_long: 'Use {max} caracteres como máximo.',
+        end_failed: 'No se pudo terminar el chat. Inténtelo de nuevo.',
         failed: 'No ha funcionado. Inténtelo de nuevo.',
     },
     card: {

@@ -75,6 +75,10 @@ export default {
         replied: '답장이 왔어요',
         end: '해결됐어요',
         newChat: '새 대화 시작',
+        resuming: '대화를 불러오는 중…',
+        reconnecting: '연결이 없어요. 다시 연결되면 답장이 표시됩니다.',
+        needsScript: '메시지를 보내려면 JavaScript를 켜 주세요.',
+        inactiveHint: '이 코드로는 메시지를 보낼 수 없어요. 다른 연락 방법을 찾아 주세요.',
     },
     errors: {
         closed: '대화가 종료되었습니다',
@@ -85,6 +89,7 @@ export default {
         offline: '연결이 없어요. 눌러서 다시 시도',
         empty: '먼저 메시지를 고르거나 내용을 입력하세요.',
         too_long: '{max}자 이내로 입력하세요.',
+        end_failed: '대화를 종료하지 못했어요. 다시 시도해 주세요.',
         failed: '처리하지 못했어요. 다시 시도해 주세요.',
     },
     card: {

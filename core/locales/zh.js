@@ -75,6 +75,10 @@ export default {
         replied: '物主已回复',
         end: '已解决',
         newChat: '开始新对话',
+        resuming: '正在打开对话…',
+        reconnecting: '网络不可用，恢复后会显示回复。',
+        needsScript: '请启用 JavaScript 后再发送。',
+        inactiveHint: '无法通过它发送消息，请用其他方式联系物主。',
     },
     errors: {
         closed: '对话已结束',
@@ -85,6 +89,7 @@ export default {
         offline: '网络不可用，点按重试',
         empty: '请先选择留言或输入内容。',
         too_long: '请控制在 {max} 字以内。',
+        end_failed: '未能结束对话，请重试。',
         failed: '操作失败，请重试。',
     },
     card: {

@@ -1,0 +1,75 @@
+import { iconSvg } from '@qr-messaging/core/icons.js';
+import { notesFor } from '@qr-messaging/core/notes.js';
+import { palette } from '@qr-messaging/core/palette.js';
+import escapeHtml from 'escape-html';
+
+const withoutIndents = (markup) =>
+    markup
+        .replace(/>\s*\n\s*/g, '>')
+        .replace(/\s*\n\s*/g, ' ')
+        .trim();
+
+const page = ({ strings, title, style, script = '', body }) =>
+    withoutIndents(`<!doctype html>
+        <html lang="${strings.tag}">
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=device-width,initial-scale=1,interactive-widget=resizes-content">
+        <meta name="robots" content="noindex">
+        <meta name="theme-color" content="${palette.brand}">
+        <link rel="icon" href="data:,">
+        <title>${escapeHtml(title)}</title>
+        ${script}<style>${style}</style>
+        ${body}`);
+
+const iconDisc = (iconKey) => `<div class="disc" aria-hidden="true">${iconSvg(iconKey)}</div>`;
+
+const noteTile = ({ id, text }) =>
+    `<label><input type="radio" name="note" value="${id}"><span>${escapeHtml(text)}</span></label>`;
+
+/** All that a sender needs to choose a note and tap Send. The chat's own parts come with its script. */
+export const senderPage = ({ strings, style, loader, scriptUrl, purpose, iconKey }) => {
+    const { chat, errors, purposes } = strings;
+    return page({
+        strings,
+        style,
+        title: chat.title,
+        script: `<script data-src="${scriptUrl}" data-sending="${escapeHtml(chat.sending)}"
+            data-offline="${escapeHtml(errors.offline)}">${loader}</script>`,
+        body: `<header>
+                ${iconDisc(iconKey)}<div class="heading">
+                    <p>${escapeHtml(purposes[purpose])}</p>
+                    <h1>${escapeHtml(chat.title)}</h1>
+                </div>
+                <p class="promise">${escapeHtml(chat.anonymous)}</p>
+            </header>
+            <main>
+                <noscript><p class="notice">${escapeHtml(chat.needsScript)}</p></noscript>
+                <form autocomplete="off">
+                    <fieldset>
+                        <legend>${escapeHtml(chat.pickNote)}</legend>
+                        <div class="notes">${notesFor('sender', purpose, strings).map(noteTile).join('')}</div>
+                    </fieldset>
+                    <div class="footer">
+                        <label for="text">${escapeHtml(chat.textLabel)}</label>
+                        <input id="text" enterkeyhint="send">
+                        <button id="send" aria-live="polite">${escapeHtml(chat.send)}</button>
+                    </div>
+                </form>
+            </main>`,
+    });
+};
+
+/** The same for unknown, deactivated and deleted codes, so it shows no icon or purpose of theirs. */
+export const inactivePage = ({ strings, style }) =>
+    page({
+        strings,
+        style,
+        title: strings.errors.inactive,
+        body: `<header>${iconDisc('other')}</header>
+            <main>
+                <div class="card">
+                    <h1>${escapeHtml(strings.errors.inactive)}</h1>
+                    <p>${escapeHtml(strings.chat.inactiveHint)}</p>
+                </div>
+            </main>`,
+    });

@@ -188,6 +188,8 @@ export const createSenderChat = ({ slug, socketUrl, request, WebSocket, saved, s
             const answer = await post(`/c/${slug}/messages`, { ...draft, roomId: state.room?.id });
             switchRoom(answer.room.id);
             absorb(answer);
+            // A late resend can find its chat over, with replies that no link will fetch.
+            if (answer.room.state === 'closed') await catchUp();
         } catch (error) {
             outcome = await explainFailedSend(error);
         }

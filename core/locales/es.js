@@ -68,7 +68,7 @@ export default {
         read: 'Leído',
         you: 'Usted',
         owner: 'Dueño',
-        timeLeft: 'Tiempo restante',
+        timeLeft: 'Quedan',
         messagesLeft: 'Mensajes restantes: {count}',
         reminding: 'Seguimos avisando al dueño hasta que lo lea.',
         remindersOver: 'Se acabaron los avisos. El dueño aún no lo ha leído.',

@@ -57,7 +57,7 @@ export default {
         testBody: '알림이 잘 오는지 확인하려면 누르세요',
     },
     chat: {
-        title: '소유자에게 메시지 보내기',
+        title: '소유자에게 연락하기',
         anonymous: '익명 대화입니다. 앱도 전화번호도 필요 없어요.',
         pickNote: '메시지를 고르세요',
         textLabel: '덧붙일 말 (선택)',

@@ -65,11 +65,6 @@ export const inactivePage = ({ strings, style }) =>
         strings,
         style,
         title: strings.errors.inactive,
-        body: `<header>${iconDisc('other')}</header>
-            <main>
-                <div class="card">
-                    <h1>${escapeHtml(strings.errors.inactive)}</h1>
-                    <p>${escapeHtml(strings.chat.inactiveHint)}</p>
-                </div>
-            </main>`,
+        body: `<header>${iconDisc('other')}<h1 class="heading">${escapeHtml(strings.errors.inactive)}</h1></header>
+            <main><p class="card">${escapeHtml(strings.chat.inactiveHint)}</p></main>`,
     });

@@ -9,6 +9,10 @@ small {
 }
 
 .compact {
+    position: sticky;
+    /* Pinned only on a screen with room to spare, like the footer. */
+    top: min(0px, (100vh - 34rem) * 999);
+    z-index: 1;
     padding: 12px 16px 14px;
     border-radius: 0 0 24px 24px;
 }
@@ -20,11 +24,13 @@ small {
 }
 
 .compact h1 {
+    margin: 0 8px 2px 0;
     font-size: 1rem;
 }
 
 .countdown {
-    margin: 2px 0 2px 8px;
+    flex: auto;
+    margin: 2px 0;
     padding: 4px 12px;
     border-radius: 12px;
     background: #0003;
@@ -94,7 +100,7 @@ small {
     display: inline-block;
     width: 0.35em;
     height: 0.75em;
-    margin-left: 0.6em;
+    margin: 0 0.45em 0 0.6em;
     border: solid;
     border-width: 0 2px 2px 0;
     transform: translateY(-1px) rotate(40deg);
@@ -103,7 +109,7 @@ small {
 .delivered::after,
 .read::after {
     /* The second tick. */
-    filter: drop-shadow(0.3em -0.25em 0);
+    filter: drop-shadow(0.33em -0.28em 0);
 }
 
 .read {
@@ -128,6 +134,10 @@ small {
     font-size: 0.875rem;
 }
 
+.actions p {
+    margin: 6px 0;
+}
+
 .actions button {
     width: auto;
     min-height: 44px;
@@ -143,8 +153,18 @@ small {
     outline: 0;
 }
 
+.card p {
+    margin-top: 10px;
+    color: var(--textMuted);
+}
+
 .card button {
     margin-top: 20px;
+}
+
+/* A note and the words added to it. */
+.bubble p + p {
+    margin-top: 4px;
 }
 
 #counter {
@@ -186,17 +206,5 @@ button[aria-disabled='true'] {
 @media (prefers-reduced-motion) {
     button[aria-disabled='true'] {
         animation: none;
-    }
-}
-
-@media (min-height: 36em) {
-    .compact {
-        position: sticky;
-        top: 0;
-        z-index: 1;
-    }
-
-    html {
-        scroll-padding-top: 5rem;
     }
 }

@@ -60,7 +60,7 @@ header {
 }
 
 .heading {
-    flex: 1 1 6rem;
+    flex: 99 1 6rem;
     min-width: 0;
 }
 
@@ -111,12 +111,15 @@ button {
 .notes span {
     display: flex;
     flex: 1;
-    align-items: center;
+    flex-direction: column;
+    justify-content: center;
+    min-width: 0;
     min-height: 68px;
-    padding: 8px 12px;
-    border: 2px solid var(--divider);
+    padding: 8px 13px;
+    border: 1px solid var(--divider);
     border-radius: 15px;
     transition: 0.2s;
+    user-select: none;
 }
 
 .notes span,
@@ -138,6 +141,8 @@ button {
     background: var(--brand);
     opacity: 0;
     appearance: none;
+    /* Brings a focused tile clear of the pinned header and footer. */
+    scroll-margin: 6rem 0 15rem;
 }
 
 .notes input::after {
@@ -159,6 +164,7 @@ button {
 .notes span:active {
     border-color: var(--brand);
     background: var(--tint);
+    box-shadow: 0 0 0 1px;
     color: var(--brand);
 }
 
@@ -168,6 +174,9 @@ button {
 }
 
 .footer {
+    position: sticky;
+    /* Pinned only where it leaves room for the notes: not with large text, sideways or over a keyboard. */
+    bottom: min(0px, (100vh - 27rem) * 999);
     padding: 12px 16px 16px;
     border-top: 1px solid var(--divider);
     color: var(--textMuted);
@@ -213,11 +222,6 @@ button:active {
     text-align: center;
 }
 
-.card p {
-    margin-top: 10px;
-    color: var(--textMuted);
-}
-
 .notice {
     margin: 12px 16px 0;
     padding: 10px 14px;
@@ -225,16 +229,4 @@ button:active {
     background: var(--warningGround);
     color: var(--warning);
     font-size: 0.875rem;
-}
-
-/* Pinned only where it leaves room for the notes: not with large text, sideways or under a keyboard. */
-@media (min-height: 27em) {
-    .footer {
-        position: sticky;
-        bottom: 0;
-    }
-
-    html {
-        scroll-padding-bottom: 11rem;
-    }
 }

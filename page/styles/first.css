@@ -120,6 +120,7 @@ button {
     border-radius: 15px;
     transition: 0.2s;
     user-select: none;
+    text-wrap: balance;
 }
 
 .notes span,
@@ -220,6 +221,7 @@ button:active {
     padding: 24px 20px;
     border-radius: 20px;
     text-align: center;
+    text-wrap: balance;
 }
 
 .notice {

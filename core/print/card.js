@@ -13,14 +13,15 @@ const CODE_SIDE = CARD_SIZE.widthMm;
 const TEXT_HEIGHT = CARD_SIZE.heightMm - CODE_SIDE - 2 * MARGIN;
 
 const STYLES = {
-    question: { face: 'sans', weight: 700, size: 9, leading: 1.14, wrapBelow: 6.2, wrappedSize: 7.4 },
+    question: { face: 'sans', weight: 700, size: 10, leading: 1.14, wrapBelow: 6.2, wrappedSize: 7.4 },
     action: { face: 'sans', weight: 500, size: 5.2, leading: 1.4 },
     reassurance: { face: 'sans', weight: 700, size: 4, leading: 1.45 },
     url: { face: 'mono', size: 3.7, leading: 1.35, wrapBelow: 2.8, wrappedSize: 3.1 },
-    trial: { face: 'sans', weight: 700, size: 2.9, leading: 2, color: '#fff', banner: true },
+    trial: { face: 'sans', weight: 700, size: 2.8, leading: 2.3, color: '#fff', banner: true },
 };
 
-const BANNER_WIDTH = 84;
+const BANNER_WIDTH = 84.5;
+const BANNER_HEIGHT_EMS = 1.55;
 
 const totalHeight = (blocks) => blocks.reduce((sum, block) => sum + blockHeight(block), 0);
 
@@ -43,10 +44,9 @@ const fitWording = ({ url, purpose, locale, trial }) => {
 
 /** A shape and not a background, so that it prints with backgrounds off. */
 const drawBanner = (block, top) => {
-    const inset = blockHeight(block) / 9;
-    const height = blockHeight(block) - 2 * inset;
-    const x = CENTRE - BANNER_WIDTH / 2;
-    return `<rect x="${x}" y="${top + inset}" width="${BANNER_WIDTH}" height="${height}" rx="${height / 2}"/>`;
+    const height = block.size * BANNER_HEIGHT_EMS;
+    const [x, y] = [CENTRE - BANNER_WIDTH / 2, top + (blockHeight(block) - height) / 2];
+    return `<rect x="${x}" y="${y}" width="${BANNER_WIDTH}" height="${height}"/>`;
 };
 
 const drawStack = (blocks, stackTop) =>

@@ -21,24 +21,24 @@ const encode = (url) => {
 /** A symbol's side is odd, so only an odd icon is both centred and aligned to modules. */
 const iconModulesFor = (modules) => 2 * Math.floor((modules * MAX_ICON_SHARE - 1) / 2) + 1;
 
-/** The icon on its white ground, in modules. A group, since renderers disagree on nested svg elements. */
-const logoShapes = (iconKey, iconModules) => {
+/** The icon in a square of modules. A group, since renderers disagree on nested svg elements. */
+const drawIcon = (iconKey, iconModules) => {
     const [, width, shapes] = iconSvg(iconKey, '#000').match(/viewBox="0 0 (\d+) \d+">(.*)<\/svg>/s);
-    const scale = (iconModules - 2 * ICON_PADDING_MODULES) / width;
-    return (
-        `<rect width="${iconModules}" height="${iconModules}" fill="#fff"/>` +
-        `<g transform="translate(${ICON_PADDING_MODULES} ${ICON_PADDING_MODULES}) scale(${scale})">${shapes}</g>`
-    );
+    const inset = ICON_PADDING_MODULES;
+    return `<g transform="translate(${inset} ${inset}) scale(${(iconModules - 2 * inset) / width})">${shapes}</g>`;
 };
 
-/** One path for all dark modules: separate shapes would print with hairline seams between them. */
-const darkModulesPath = ({ size, data }) =>
-    Array.from({ length: size }, (_, y) => {
-        const row = data.subarray(y * size, (y + 1) * size).join('');
-        return [...row.matchAll(/1+/g)].map(({ 0: run, index: x }) => `M${x} ${y}h${run.length}v1H${x}z`);
-    })
-        .flat()
+/** One path with a hole for the icon: separate shapes, or a white patch on top, print with hairline seams. */
+const darkModulesPath = (modules, iconOffset) => {
+    const indexes = [...Array(modules.size).keys()];
+    const isCentral = (index) => index >= iconOffset && index < modules.size - iconOffset;
+    return indexes
+        .flatMap((y) => {
+            const row = indexes.map((x) => (isCentral(x) && isCentral(y) ? 0 : modules.get(y, x))).join('');
+            return [...row.matchAll(/1+/g)].map(({ 0: run, index: x }) => `M${x} ${y}h${run.length}v1H${x}z`);
+        })
         .join('');
+};
 
 /** What a renderer needs to draw the same code as the printout. logoSvg covers iconModules squared. */
 export const describeQr = (url, iconKey) => {
@@ -47,7 +47,8 @@ export const describeQr = (url, iconKey) => {
     const iconModules = iconModulesFor(modules);
     const logoSvg =
         `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${iconModules} ${iconModules}">` +
-        `${logoShapes(iconKey, iconModules)}</svg>`;
+        `<rect width="${iconModules}" height="${iconModules}" fill="#fff"/>` +
+        `${drawIcon(iconKey, iconModules)}</svg>`;
     return { level, modules, quietModules: QUIET_MODULES, iconModules, logoSvg };
 };
 
@@ -59,7 +60,7 @@ export const drawQr = (url, iconKey, side) => {
     const moduleSize = side / (modules.size + 2 * QUIET_MODULES);
     return (
         `<g transform="scale(${moduleSize}) translate(${QUIET_MODULES} ${QUIET_MODULES})">` +
-        `<path d="${darkModulesPath(modules)}"/>` +
-        `<g transform="translate(${iconOffset} ${iconOffset})">${logoShapes(iconKey, iconModules)}</g></g>`
+        `<path d="${darkModulesPath(modules, iconOffset)}"/>` +
+        `<g transform="translate(${iconOffset} ${iconOffset})">${drawIcon(iconKey, iconModules)}</g></g>`
     );
 };

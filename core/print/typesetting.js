@@ -39,8 +39,9 @@ const FACES = {
 
 export const FONT_CSS =
     `@font-face{font-family:CodeUrl;font-display:swap;src:url(data:font/woff2;base64,${URL_FONT_WOFF2_BASE64})}` +
-    'text{text-anchor:middle;text-rendering:geometricPrecision;font-variant-ligatures:none}' +
-    '.sans{font-family:-apple-system,Roboto,"Segoe UI",Helvetica,Arial,sans-serif}' +
+    'text{text-anchor:middle;text-rendering:geometricPrecision}' +
+    // "halt" trims the blank half of Chinese punctuation, which would push a line off centre.
+    '.sans{font-family:-apple-system,Roboto,"Segoe UI",Helvetica,Arial,sans-serif;font-feature-settings:"halt"}' +
     '.mono{font-family:CodeUrl,Menlo,Consolas,monospace}';
 
 // How far below a line's centre its baseline lies, in ems. Suits Latin, Hangul and Han alike.

@@ -1,18 +1,18 @@
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-const POINTS_PER_INCH = 72;
+export const POINTS_PER_INCH = 72;
 export const MM_PER_INCH = 25.4;
 
 /** Prints a document as a print dialog does by default: its own page size, and no backgrounds. */
+export const printInPage = async (page, html) => {
+    await page.setContent(html);
+    await page.evaluate(() => document.fonts.ready);
+    return page.pdf({ preferCSSPageSize: true, printBackground: false });
+};
+
 export const htmlToPdf = async (browser, html) => {
     const page = await browser.newPage();
-    try {
-        await page.setContent(html);
-        await page.evaluate(() => document.fonts.ready);
-        return await page.pdf({ preferCSSPageSize: true, printBackground: false });
-    } finally {
-        await page.close();
-    }
+    return printInPage(page, html).finally(() => page.close());
 };
 
 /** Calls `read(page, pdfDocument)` with each pdf.js page in turn and collects the answers. */

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fill } from '../locales/fill.js';
 import { pickLocale, STRINGS } from '../locales/index.js';
-import { listNotes, notesFor } from '../notes.js';
+import { noteIdsFor } from '../notes.js';
 import { PURPOSES } from '../purposes.js';
 
 const flatten = (strings, prefix = '') =>
@@ -13,16 +13,15 @@ const flatten = (strings, prefix = '') =>
 const gapsByKey = (strings) =>
     Object.fromEntries(flatten(strings).map(([key, text]) => [key, text.match(/\{\w+\}/g)?.sort()]));
 
+const NOTE_SETS = ['sender', 'owner'].flatMap((side) => PURPOSES.map((purpose) => noteIdsFor(side, purpose)));
 const english = new Map(flatten(STRINGS.en));
 
 for (const [locale, strings] of Object.entries(STRINGS)) {
     test(`${locale} has a valid tag, and tells apart the notes that are offered together`, () => {
         assert.deepEqual(Intl.getCanonicalLocales(strings.tag), [strings.tag]);
-        for (const side of ['sender', 'owner']) {
-            for (const purpose of PURPOSES) {
-                const texts = notesFor(side, purpose, strings).map(({ text }) => text);
-                assert.deepEqual([...new Set(texts)], texts);
-            }
+        for (const ids of NOTE_SETS) {
+            const texts = ids.map((id) => strings.notes[id]);
+            assert.deepEqual([...new Set(texts)], texts);
         }
     });
 
@@ -36,7 +35,7 @@ for (const [locale, strings] of Object.entries(STRINGS)) {
 }
 
 test('every note and purpose has its words, and no words are left over', () => {
-    const noteIds = listNotes().map(({ id }) => id);
+    const noteIds = [...new Set(NOTE_SETS.flat())];
     assert.deepEqual(Object.keys(STRINGS.en.notes).sort(), noteIds.sort());
     assert.deepEqual(Object.keys(STRINGS.en.purposes), PURPOSES);
 });

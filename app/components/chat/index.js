@@ -1,0 +1,5 @@
+export * from './Bubble';
+export * from './ChatFrame';
+export * from './Countdown';
+export * from './DraftField';
+export * from './NoteTiles';

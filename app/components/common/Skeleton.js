@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, disc, layout, radius, scaled, space } from '../../utils/theme';
+import { listCardStyle } from '../cards/Card';
+
+/** Card-shaped stand-ins for content that is loading for the first time. */
+export const Skeleton = ({ label = 'Loading' }) => (
+    <View role="progressbar" aria-label={label} accessible style={layout.stack}>
+        {['60%', '45%', '70%'].map((width) => (
+            <View key={width} style={[listCardStyle, styles.card]}>
+                <View style={styles.disc} />
+                <View style={styles.lines}>
+                    <View style={[styles.line, { width }]} />
+                    <View style={[styles.line, { width: '30%' }]} />
+                </View>
+            </View>
+        ))}
+    </View>
+);
+
+const styles = StyleSheet.create({
+    card: { ...layout.row, padding: space.lg },
+    disc: { ...disc(scaled(50)), backgroundColor: colors.divider },
+    lines: { flex: 1, gap: space.sm },
+    line: { height: 12, borderRadius: radius.sm, backgroundColor: colors.divider },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, disc, scaled, space } from '../../utils/theme';
+import { Button } from '../buttons/Button';
+import { Card } from '../cards/Card';
+import { Glyph } from './Glyph';
+import { Type } from './Type';
+
+/** An empty, finished or failed state, with what to do next. */
+export const StateCard = ({ icon, tone = 'brand', title, body, actionTitle, onAction, children }) => (
+    <Card style={styles.card}>
+        <View style={[styles.disc, { backgroundColor: colors[`${tone}Ground`] ?? colors.tint }]}>
+            <Glyph name={icon} size={scaled(36)} tone={tone} />
+        </View>
+        <Type level={2} variant="heading" centred>
+            {title}
+        </Type>
+        {Boolean(body) && (
+            <Type variant="small" tone="textMuted" centred>
+                {body}
+            </Type>
+        )}
+        {Boolean(actionTitle) && <Button title={actionTitle} onPress={onAction} />}
+        {children}
+    </Card>
+);
+
+export const LoadFailure = ({ what, error, onRetry }) => (
+    <StateCard
+        icon={error.code === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        tone="warning"
+        title={`Could not load ${what}`}
+        body={error.message}
+        actionTitle="Try again"
+        onAction={onRetry}
+    />
+);
+
+const styles = StyleSheet.create({
+    card: { paddingVertical: space.xxl },
+    disc: { ...disc(scaled(72)), alignSelf: 'center' },
+});

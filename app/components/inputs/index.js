@@ -1,0 +1,3 @@
+export * from './Choices';
+export * from './Field';
+export * from './Toggle';

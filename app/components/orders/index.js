@@ -1,0 +1,2 @@
+export * from './CardDialog';
+export * from './OrderFields';

@@ -1,0 +1,2 @@
+export * from './DeletionCard';
+export * from './LockedAlertsCard';

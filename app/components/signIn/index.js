@@ -1,0 +1,3 @@
+export * from './BrandScreen';
+export * from './CountryChooser';
+export * from './DigitBoxes';

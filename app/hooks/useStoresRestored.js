@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { restoreStores } from '../stores/persistence';
+import { useRoomStore } from '../stores/roomStore';
+
+/** True once the session and the cache have been read back from storage. */
+export const useStoresRestored = () => {
+    const [restored, setRestored] = useState(false);
+    useEffect(() => {
+        restoreStores().then(() => {
+            useRoomStore.getState().dropExpired();
+            setRestored(true);
+        });
+    }, []);
+    return restored;
+};

@@ -1,0 +1,21 @@
+import * as Clipboard from 'expo-clipboard';
+import * as Linking from 'expo-linking';
+import { AppState, Platform } from 'react-native';
+import { showNotice } from '../utils/toasts';
+
+export const systemService = {
+    isInFront: () => AppState.currentState === 'active',
+    onFrontChange(listener) {
+        const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+        return () => subscription.remove();
+    },
+    /** A page cannot open the browser's settings, so there it says where they are. */
+    openSettings: () =>
+        Platform.OS === 'web'
+            ? showNotice(
+                  'Tap the icon beside the address bar to change this site’s permissions, then come back.',
+              )
+            : Linking.openSettings(),
+    openUrl: (url) => Linking.openURL(url),
+    copy: (text) => Clipboard.setStringAsync(text),
+};

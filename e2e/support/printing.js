@@ -35,5 +35,6 @@ export const pdfToPngs = (pdf, dpi) =>
         const viewport = page.getViewport({ scale: dpi / POINTS_PER_INCH });
         const { canvas } = canvasFactory.create(Math.ceil(viewport.width), Math.ceil(viewport.height));
         await page.render({ canvas, viewport }).promise;
-        return canvas.encode('png');
+        // Not `encode`: it crashes the process if the canvas is collected while it works.
+        return canvas.toBuffer('image/png');
     });

@@ -26,12 +26,6 @@ export const noteIdsFor = (side, purpose) => {
     return side === 'sender' ? [...specific, ...any] : [...any, ...specific];
 };
 
-/** Every note as `{id, side, purpose}`, the purpose being `any` for those offered on all codes. */
-export const listNotes = () =>
-    Object.entries(NOTE_IDS).flatMap(([side, byPurpose]) =>
-        Object.entries(byPurpose).flatMap(([purpose, ids]) => ids.map((id) => ({ id, side, purpose }))),
-    );
-
 /** `strings` is one language's file from `locales/`. */
 export const notesFor = (side, purpose, strings) =>
     noteIdsFor(side, purpose).map((id) => ({ id, text: strings.notes[id] }));

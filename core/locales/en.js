@@ -75,6 +75,7 @@ export default {
         replied: 'The owner replied',
         end: 'All sorted',
         newChat: 'Start a new chat',
+        back: 'Back',
         resuming: 'Opening your chat…',
         reconnecting: 'No connection. Replies will show when it is back.',
         needsScript: 'Turn on JavaScript to send a message.',

@@ -75,6 +75,7 @@ export default {
         replied: 'El dueño ha respondido',
         end: 'Todo resuelto',
         newChat: 'Empezar otro chat',
+        back: 'Atrás',
         resuming: 'Abriendo su chat…',
         reconnecting: 'Sin conexión. Verá las respuestas cuando vuelva.',
         needsScript: 'Active JavaScript para enviar un mensaje.',

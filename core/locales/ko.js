@@ -75,6 +75,7 @@ export default {
         replied: '답장이 왔어요',
         end: '해결됐어요',
         newChat: '새 대화 시작',
+        back: '뒤로',
         resuming: '대화를 불러오는 중…',
         reconnecting: '연결이 없어요. 다시 연결되면 답장이 표시됩니다.',
         needsScript: '메시지를 보내려면 JavaScript를 켜 주세요.',

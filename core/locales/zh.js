@@ -75,6 +75,7 @@ export default {
         replied: '物主已回复',
         end: '已解决',
         newChat: '开始新对话',
+        back: '返回',
         resuming: '正在打开对话…',
         reconnecting: '网络不可用，恢复后会显示回复。',
         needsScript: '请启用 JavaScript 后再发送。',

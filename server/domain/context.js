@@ -1,0 +1,51 @@
+import { chooseGateways } from '../gateways/index.js';
+import { openDatabase } from '../db/openDatabase.js';
+import { SetupError } from '../config.js';
+import { deriveKeys } from '../keys.js';
+import { createAlertDispatcher } from './alertDispatcher.js';
+import { findPushTarget } from './pushTargets.js';
+
+/** A database belongs for good to the mode and the secret that first opened it. */
+const claimDatabase = async (db, config, keys) => {
+    const mine = { mode: config.trial ? 'trial' : 'live', secretCheck: keys.hash('secret-check', '') };
+    const { mode, secretCheck } = await db.write(async (tx) => {
+        await tx.installation.insertIfAbsent(mine);
+        return tx.installation.find();
+    });
+    if (mode === mine.mode && secretCheck === mine.secretCheck) return;
+    await db.close();
+    throw new SetupError(
+        mode === mine.mode
+            ? 'SECRET is not the one that this database was made with'
+            : `This database belongs to a ${mode} server, and PUBLIC_URL makes this a ${mine.mode} one. Use another DATA_DIR or DATABASE_URL`,
+    );
+};
+
+/** What every domain function takes first. `gateways` replaces some of the configured ones. */
+export const openContext = async ({ config, clock, log, gateways }) => {
+    const db = await openDatabase(config, log);
+    const keys = deriveKeys(config.secret);
+    await claimDatabase(db, config, keys);
+
+    const context = {
+        config,
+        clock,
+        log,
+        db,
+        keys,
+        /** Runs `work(tx, emit)` atomically, and publishes what it emitted once it is on disk. */
+        async commit(work) {
+            let events;
+            const result = await db.write((tx) => {
+                events = [];
+                return work(tx, (event) => events.push(event));
+            });
+            for (const event of events) db.publish(event);
+            return result;
+        },
+    };
+    const findTarget = (userId) => findPushTarget(context, userId);
+    context.gateways = { ...chooseGateways({ config, clock, log, findTarget }), ...gateways };
+    context.alerts = createAlertDispatcher(context);
+    return context;
+};

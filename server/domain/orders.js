@@ -1,0 +1,114 @@
+import { Refusal } from '@qr-messaging/core/errors.js';
+import { cardInput, opaqueId, orderInput } from '@qr-messaging/core/inputs.js';
+import { HOUR_MS, STICKER_SIZES } from '@qr-messaging/core/limits.js';
+import { lockOwner } from './callers.js';
+import { requireOwnedCode } from './codes.js';
+import { newId, plausibleId } from './ids.js';
+import { parse, spend, viaGateway } from './refusals.js';
+import { orderView } from './views.js';
+
+const CURRENCY = 'USD';
+const UNIT_AMOUNTS_MINOR = { small: 400, large: 700 };
+const ORDERING_CAP = {
+    name: 'ordering',
+    max: 60,
+    windowMs: HOUR_MS,
+    message: 'Too many tries. Please try again later',
+};
+
+const placeInput = orderInput.extend({ clientId: opaqueId, codeId: opaqueId });
+
+const isUnpaid = ({ status }) => status === 'pending_payment' || status === 'failed';
+
+const found = (order) => {
+    if (!order) throw new Refusal('not_found');
+    return order;
+};
+
+const beginOrdering = async ({ gateways, keys, clock }, tx, owner) => {
+    if (!gateways.cards) {
+        throw new Refusal('unavailable', {
+            message: 'Ordering is unavailable on this server. You can print your code instead',
+        });
+    }
+    await lockOwner(tx, owner);
+    await spend(tx, ORDERING_CAP, keys.hash('capped-user', owner.userId), clock.now());
+};
+
+export const getCatalogue = ({ gateways }) => ({
+    available: Boolean(gateways.cards),
+    currency: CURRENCY,
+    sizes: STICKER_SIZES.map((size) => ({ size, unitAmountMinor: UNIT_AMOUNTS_MINOR[size] })),
+    testCards: gateways.cards?.testCards ?? null,
+});
+
+export const getOrder = async ({ db }, owner, id) =>
+    orderView(found(await db.read.orders.findOwned({ id: plausibleId(id), ownerId: owner.userId })));
+
+export const placeOrder = (context, owner, input) => {
+    const form = parse(placeInput, input);
+    const details = {
+        ...form,
+        ownerId: owner.userId,
+        amountMinor: form.quantity * UNIT_AMOUNTS_MINOR[form.size],
+        currency: CURRENCY,
+        status: 'pending_payment',
+    };
+    return context.db.write(async (tx) => {
+        await beginOrdering(context, tx, owner);
+        const existing = await tx.orders.findByClientId(details);
+        if (existing && (!isUnpaid(existing) || existing.chargeStartedAt)) return orderView(existing);
+        await requireOwnedCode(tx, owner, form.codeId);
+        if (!existing)
+            return orderView(
+                await tx.orders.insert({ ...details, id: newId(), createdAt: context.clock.now() }),
+            );
+        const edited = { ...existing, ...details };
+        await tx.orders.save(edited);
+        return orderView(edited);
+    });
+};
+
+/** Every try until a decline shares one idempotency key, so a double tap, a retry or a crash charges once. */
+export const payOrder = async (context, owner, id, input) => {
+    const { db, clock } = context;
+    const card = parse(cardInput, input);
+    const key = { id: plausibleId(id), ownerId: owner.userId };
+
+    const order = await db.write(async (tx) => {
+        await beginOrdering(context, tx, owner);
+        const current = found(await tx.orders.lockOwned(key));
+        if (!isUnpaid(current)) return current;
+        await requireOwnedCode(tx, owner, current.codeId);
+        await tx.orders.save({ ...current, status: 'pending_payment', chargeStartedAt: clock.now() });
+        return current;
+    });
+    if (!isUnpaid(order)) return orderView(order);
+
+    const settle = (change) =>
+        db.write(async (tx) => {
+            const current = found(await tx.orders.lockOwned(key));
+            if (!isUnpaid(current) || current.declines !== order.declines) return orderView(current);
+            const settled = { ...current, ...change, chargeStartedAt: null };
+            await tx.orders.save(settled);
+            return orderView(settled);
+        });
+
+    const { amountMinor, currency, declines } = order;
+    const charge = context.gateways.cards.charge({
+        idempotencyKey: `${id}_${declines}`,
+        amountMinor,
+        currency,
+        card,
+    });
+    const { approved, paymentId } = await viaGateway(context.log, 'cards', charge).catch(async (error) => {
+        // A card refused outright was not charged, so the order can be edited again.
+        if (error.code === 'invalid') await settle({ status: 'failed' });
+        throw error;
+    });
+    return settle(
+        approved
+            ? { status: 'paid', paymentId, paidAt: clock.now() }
+            : { status: 'failed', declines: declines + 1 },
+    );
+};

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { Webhook } from 'standardwebhooks';
+import { post } from './post.js';
+
+/** Posts to the operator's own endpoint, signed as Standard Webhooks specifies. */
+const signedPoster = (url, secret) => {
+    const signer = new Webhook(secret);
+    return (id, content) => {
+        const body = JSON.stringify(content);
+        // Real time, since the receiver checks it against its own clock.
+        const sentAt = new Date();
+        return post(url, body, {
+            'webhook-id': id,
+            'webhook-timestamp': String(Math.floor(sentAt / 1000)),
+            'webhook-signature': signer.sign(id, sentAt, body),
+        });
+    };
+};
+
+export const createRelayOtpSender = ({ url, secret }) => {
+    const postSigned = signedPoster(url, secret);
+    return { send: (phone, code) => postSigned(randomUUID(), { phone, code }) };
+};
+
+export const createRelayPushGateway = ({ url, secret, findTarget }) => {
+    const postSigned = signedPoster(url, secret);
+    return {
+        async send(userId, payload) {
+            const { pushToken } = await findTarget(userId);
+            // An alert repeated after a crash keeps its id, so the receiver can drop it.
+            const id = payload.test ? randomUUID() : `${payload.messageId}_${payload.count}`;
+            await postSigned(id, { userId, pushToken, payload });
+            return 'delivered';
+        },
+    };
+};

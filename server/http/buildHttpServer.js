@@ -1,0 +1,54 @@
+import { Refusal } from '@qr-messaging/core/errors.js';
+import Fastify from 'fastify';
+import { toRefusal } from '../toRefusal.js';
+import { admit } from './admission.js';
+import { accountRoutes } from './routes/accounts.js';
+import { chatRoutes } from './routes/chats.js';
+import { codeRoutes } from './routes/codes.js';
+import { orderRoutes } from './routes/orders.js';
+import { siteRoutes } from './routes/site.js';
+
+const MAX_BODY_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+const LIVE_HEADERS = { ...HEADERS, 'strict-transport-security': 'max-age=31536000' };
+
+/** The HTTP side of the server, built but not listening. */
+export const buildHttpServer = (context) => {
+    const { config, log } = context;
+
+    const refuse = (error, request, reply) => {
+        const refusal = toRefusal(error, log);
+        if (refusal.details.retryAfter) reply.header('retry-after', refusal.details.retryAfter);
+        reply.code(refusal.status).send(refusal.toJSON());
+    };
+
+    const server = Fastify({
+        https: config.tls,
+        bodyLimit: MAX_BODY_BYTES,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        return503OnClosing: false,
+        routerOptions: { ignoreTrailingSlash: true },
+        frameworkErrors: refuse,
+    });
+    server.setErrorHandler(refuse);
+    server.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
+
+    // Clients often label a request with no body as JSON.
+    const parseJson = server.getDefaultJsonParser('error', 'error');
+    server.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+        body ? parseJson(request, body, done) : done(null),
+    );
+
+    server.decorateRequest('origin', null);
+    server.addHook('onRequest', (request, reply, done) => {
+        reply.headers(config.trial ? HEADERS : LIVE_HEADERS);
+        request.origin = admit(config, request.raw);
+        done();
+    });
+
+    for (const routes of [accountRoutes, codeRoutes, chatRoutes, orderRoutes, siteRoutes])
+        routes(server, context);
+    return server;
+};

@@ -1,0 +1,57 @@
+import { STRINGS } from '@qr-messaging/core/locales/index.js';
+import { notesFor } from '@qr-messaging/core/notes.js';
+import { requireActiveCode } from '../../domain/codes.js';
+import { getOpenThread, getThread, listRooms } from '../../domain/history.js';
+import { markRead } from '../../domain/receipts.js';
+import { endRoom } from '../../domain/rooms.js';
+import { sendAsOwner, sendAsSender } from '../../domain/sending.js';
+import { isoTime, sentView } from '../../domain/views.js';
+import { callerOf, ownerHandlers, senderOf } from '../authorization.js';
+import { localeOf } from '../locale.js';
+
+// A HEAD request carries no messages, so it must not mark any as delivered.
+const GET_ONLY = { exposeHeadRoute: false };
+
+export const chatRoutes = (server, context) => {
+    const asOwner = ownerHandlers(context);
+    const acknowledge = (sent, side) => ({ ...sentView(sent, side), now: isoTime(context.clock.now()) });
+    const handOver = ({ thread, onReceived }, reply) => {
+        reply.raw.once('finish', onReceived);
+        return thread;
+    };
+
+    server.get('/c/:slug/info', async (request) => {
+        const { purpose, iconKey } = await requireActiveCode(context, request.params.slug);
+        return { purpose, iconKey, notes: notesFor('sender', purpose, STRINGS[localeOf(request)]) };
+    });
+    server.post('/c/:slug/messages', async (request) => {
+        const { params, body, origin } = request;
+        return acknowledge(
+            await sendAsSender(context, senderOf(request), params.slug, body, origin),
+            'sender',
+        );
+    });
+    server.get('/c/:slug/room', GET_ONLY, async (request, reply) =>
+        handOver(await getOpenThread(context, senderOf(request), request.params.slug), reply),
+    );
+
+    server.get(
+        '/rooms',
+        asOwner((owner, { query }) => listRooms(context, owner, query)),
+    );
+    server.post(
+        '/rooms/:id/messages',
+        asOwner(async (owner, { params, body }) =>
+            acknowledge(await sendAsOwner(context, owner, params.id, body), 'owner'),
+        ),
+    );
+    server.get('/rooms/:id/messages', GET_ONLY, async (request, reply) =>
+        handOver(await getThread(context, await callerOf(context, request), request.params.id), reply),
+    );
+    server.post('/rooms/:id/read', async (request) => ({
+        room: await markRead(context, await callerOf(context, request), request.params.id, request.body),
+    }));
+    server.post('/rooms/:id/end', async (request) => ({
+        room: await endRoom(context, await callerOf(context, request), request.params.id),
+    }));
+};

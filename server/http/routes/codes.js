@@ -1,0 +1,23 @@
+import { createCode, deleteCode, editCode, listCodes } from '../../domain/codes.js';
+import { ownerHandlers } from '../authorization.js';
+
+export const codeRoutes = (server, context) => {
+    const asOwner = ownerHandlers(context);
+
+    server.get(
+        '/codes',
+        asOwner(async (owner) => ({ codes: await listCodes(context, owner) })),
+    );
+    server.post(
+        '/codes',
+        asOwner((owner, { body }) => createCode(context, owner, body)),
+    );
+    server.patch(
+        '/codes/:id',
+        asOwner((owner, { params, body }) => editCode(context, owner, params.id, body)),
+    );
+    server.delete(
+        '/codes/:id',
+        asOwner((owner, { params }) => deleteCode(context, owner, params.id)),
+    );
+};

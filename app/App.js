@@ -39,5 +39,5 @@ export default function App() {
 }
 
 const styles = StyleSheet.create({
-    column: { flex: 1, width: '100%', maxWidth: 520, alignSelf: 'center', backgroundColor: colors.page },
+    column: { flex: 1, width: '100%', maxWidth: 520, marginHorizontal: 'auto', backgroundColor: colors.page },
 });

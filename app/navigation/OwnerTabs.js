@@ -1,13 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import InboxScreen from '../screens/InboxScreen';
 import MyCodesScreen from '../screens/MyCodesScreen';
 import ScanScreen from '../screens/ScanScreen';
 import { useUnreadChatCount } from '../stores/roomStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { layout } from '../utils/theme';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
+
+/** A browser keeps the other tabs in the page, where a keyboard could wander into them. */
+const TabPage = ({ children }) => (
+    <View inert={!useIsFocused()} style={layout.fill}>
+        {children}
+    </View>
+);
 
 export default function OwnerTabs({ navigation }) {
     const unreadChats = useUnreadChatCount();
@@ -21,7 +31,11 @@ export default function OwnerTabs({ navigation }) {
     }, [wantedRoomId, navigation]);
 
     return (
-        <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tabs.Navigator
+            screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+        >
             <Tabs.Screen
                 name="MyCodes"
                 component={MyCodesScreen}

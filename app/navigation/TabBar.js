@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../components/buttons';
-import { BrandGround, CornerCount, Glyph, Type } from '../components/common';
+import { BrandGround, CornerCount, Glyph, labelWithCount, Type } from '../components/common';
 import { colors, disc, shadows, space } from '../utils/theme';
 
 const SCAN_DISC = 56;
@@ -20,7 +20,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
                         key={route.key}
                         role="tab"
                         aria-selected={selected}
-                        aria-label={count ? `${title}, ${count} to read` : title}
+                        aria-label={labelWithCount(title, count)}
                         onPress={() => navigation.navigate(route.name)}
                         style={styles.tab}
                     >
@@ -31,14 +31,12 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
                                 </BrandGround>
                             </View>
                         ) : (
-                            <View style={styles.icon}>
-                                <Glyph name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
-                                <CornerCount count={count} />
-                            </View>
+                            <Glyph name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
                         )}
                         <Type variant="tag" tone={tone} maxFontSizeMultiplier={1.3}>
                             {title}
                         </Type>
+                        <CornerCount count={count} style={styles.count} />
                     </Touchable>
                 );
             })}
@@ -50,7 +48,7 @@ const styles = StyleSheet.create({
     bar: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.card },
     tabs: { flexDirection: 'row' },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: space.sm },
-    icon: { paddingHorizontal: space.sm },
+    count: { top: space.xs, left: '54%' },
     ring: {
         ...disc(SCAN_DISC + 2 * SCAN_RING),
         ...shadows.raised,

@@ -21,11 +21,10 @@
             }
             #root {
                 display: flex;
-                justify-content: center;
             }
             #root:empty::before {
                 content: 'Loading…';
-                align-self: center;
+                margin: auto;
                 font-family: system-ui, sans-serif;
             }
         </style>

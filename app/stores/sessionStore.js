@@ -2,6 +2,7 @@ import { DEFAULT_LOCALE, STRINGS } from '@qr-messaging/core/locales/index.js';
 import { accountService } from '../services/accountService';
 import { setApiHooks } from '../services/api';
 import { pushTokenService } from '../services/pushTokenService';
+import { roomService } from '../services/roomService';
 import { deviceLocale } from '../utils/deviceLocale';
 import { latestOnly } from '../utils/latestOnly';
 import { createAccountStore, createKeptStore, wipeAccountStores } from './persistence';
@@ -52,10 +53,12 @@ export const useSessionStore = createAccountStore(
             async signIn(phoneE164, code) {
                 const { token, user } = await accountService.verifyCode(phoneE164, code);
                 set({ token, user });
-                const isNew = Math.abs(Date.now() - Date.parse(user.createdAt)) < NEW_ACCOUNT_AGE_MS;
-                if (isNew && user.locale === DEFAULT_LOCALE && deviceLocale() !== DEFAULT_LOCALE) {
-                    await get().saveSettings({ locale: deviceLocale() });
-                }
+                const locale = deviceLocale();
+                if (user.locale !== DEFAULT_LOCALE || locale === DEFAULT_LOCALE) return;
+                // A new account starts in the phone's language. Its age is judged by the server's clock.
+                const { now } = await roomService.list();
+                if (Date.parse(now) - Date.parse(user.createdAt) < NEW_ACCOUNT_AGE_MS)
+                    await get().saveSettings({ locale });
             },
 
             /** Once for each sign-in, and again if the token changes. A failure waits for the next catch-up. */

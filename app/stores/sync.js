@@ -30,7 +30,7 @@ export const catchUp = async () => {
 
 const onFrame = (frame) => {
     // There is no telling how long a frame has waited in a buffer.
-    serverClock.observe(frame, -Infinity);
+    serverClock.observe({ now: frame.now ?? frame.message?.sentAt }, -Infinity);
     if (frame.type === 'alert') useAlertStore.getState().ring(frame.payload);
     // An error is put to the test over HTTP, since only a 401 signs out.
     else if (frame.type === 'account' || frame.type === 'error') catchUp();

@@ -1,13 +1,13 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, disc, TOUCH_TARGET } from '../../utils/theme';
-import { CornerCount } from '../common/Badge';
+import { CornerCount, labelWithCount } from '../common/Badge';
 import { Glyph } from '../common/Glyph';
 import { Touchable } from './Touchable';
 
 /** A round button with only an icon: translucent for dark grounds, or `solid` for light ones. */
 export const RoundAction = ({ icon, label, count, solid, busy, ...props }) => (
     <Touchable
-        aria-label={label}
+        aria-label={labelWithCount(label, count)}
         aria-busy={busy}
         style={solid ? styles.solid : styles.translucent}
         {...props}

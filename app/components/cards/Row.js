@@ -5,14 +5,11 @@ import { Touchable } from '../buttons/Touchable';
 import { Glyph } from '../common/Glyph';
 import { Type } from '../common/Type';
 
-/** A line in a card. With `onPress` it is a button named by its title. */
+/** A line in a card. With `onPress` it is a button. */
 export const Row = ({ icon, tone = 'brand', title, caption, busy, onPress, disabled }) => {
     const Frame = onPress ? Touchable : View;
     return (
-        <Frame
-            style={styles.row}
-            {...(onPress && { onPress, disabled, 'aria-label': title, accessibilityHint: caption })}
-        >
+        <Frame style={styles.row} {...(onPress && { onPress, disabled })}>
             <View style={[styles.disc, { backgroundColor: colors[`${tone}Ground`] ?? colors.tint }]}>
                 {busy ? (
                     <ActivityIndicator aria-hidden color={colors[tone]} />

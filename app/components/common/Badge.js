@@ -17,11 +17,13 @@ export const Badge = ({ kind = 'urgent', text, style }) => (
     </View>
 );
 
+export const labelWithCount = (label, count) => (count ? `${label}, ${count} to read` : label);
+
 /** A count pinned to the corner of an icon whose own label already says it. */
-export const CornerCount = ({ count }) =>
+export const CornerCount = ({ count, style }) =>
     count > 0 && (
-        <View aria-hidden style={styles.corner}>
-            <Badge text={count > 99 ? '99+' : count} style={styles.count} />
+        <View aria-hidden style={[styles.corner, style]}>
+            <Badge text={count} style={styles.count} />
         </View>
     );
 

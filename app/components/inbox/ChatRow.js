@@ -26,13 +26,8 @@ export const ChatRow = memo(function ChatRow({
     const unread = left > 0 && room.unreadCount > 0 && `${room.unreadCount} unread`;
     // Offline, a chat runs out before the server can say that it was missed.
     const missed = !left && (room.missed || (room.state === 'open' && room.unreadCount > 0)) && 'Missed';
-    const spokenTime = left ? `${Math.ceil(left / 60_000)} min left` : 'Closed';
     return (
-        <Touchable
-            aria-label={[room.code.label, preview, unread, missed, spokenTime].filter(Boolean).join(', ')}
-            onPress={() => onOpen(room.id)}
-            style={styles.card}
-        >
+        <Touchable onPress={() => onOpen(room.id)} style={styles.card}>
             <CodeIcon code={room.code} />
             <View style={styles.words}>
                 <View style={styles.top}>

@@ -31,7 +31,7 @@ export const CountryChooser = ({ country, onChange }) => {
     return (
         <>
             <Touchable
-                aria-label={`Country: ${country.name} ${country.dialCode}`}
+                aria-label={`Country: ${country.name}, ${country.id} ${country.dialCode}`}
                 style={styles.current}
                 onPress={() => setQuery('')}
             >

@@ -1,0 +1,46 @@
+import './quietConsole';
+import './nativeModules';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { AppState } from 'react-native';
+import NodeWebSocket from 'ws';
+import { quitApp, startServer } from './app';
+import { listen, phone, resetPhone } from './phone';
+import { server, startServerProcess, stopServerProcess } from './server';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+global.WebSocket = class extends NodeWebSocket {
+    constructor(url) {
+        if (!phone.online) throw new Error('No network');
+        super(url);
+        phone.sockets.add(this);
+    }
+};
+
+const sendOverHttp = axios.getAdapter('http');
+axios.defaults.proxy = false;
+axios.defaults.adapter = async (config) => {
+    if (!phone.online) throw new Error('No network');
+    const response = await sendOverHttp(config);
+    if (phone.losesAnswer(`${config.method.toUpperCase()} ${config.url}`)) throw new Error('Answer lost');
+    return response;
+};
+
+beforeAll(startServerProcess);
+afterAll(stopServerProcess);
+
+beforeEach(async () => {
+    jest.clearAllMocks();
+    resetPhone();
+    AppState.currentState = 'active';
+    AppState.addEventListener = (type, listener) => listen('appState', listener);
+    await AsyncStorage.clear();
+    await startServer();
+});
+
+afterEach(async () => {
+    await quitApp();
+    await server.close();
+});

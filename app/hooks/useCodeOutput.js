@@ -2,6 +2,7 @@ import { renderPrintLayout } from '@qr-messaging/core/print/layouts.js';
 import { useRef } from 'react';
 import { printService } from '../services/printService';
 import { shareService } from '../services/shareService';
+import { systemService } from '../services/systemService';
 import { useConnectionStore } from '../stores/connectionStore';
 import { useNoteStrings, useSessionStore } from '../stores/sessionStore';
 import { showFailure } from '../utils/toasts';
@@ -28,5 +29,11 @@ export const useCodeOutput = ({ url, purpose, iconKey }) => {
         () => showFailure({ message: 'The image could not be shared. Try again, or use Print.' }),
     );
 
-    return { poster: { ...face, strings, ref }, printing, share, sharing };
+    return {
+        poster: { ...face, strings, ref },
+        printing,
+        share,
+        sharing,
+        openPage: () => systemService.openUrl(url),
+    };
 };

@@ -3,6 +3,7 @@ import { Camera } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { serverUrl } from '../config/server';
 import { decoderService } from '../services/decoderService';
+import { systemService } from '../services/systemService';
 import { useConnectionStore } from '../stores/connectionStore';
 import { useInView } from './useInView';
 
@@ -22,11 +23,11 @@ export const useScanner = (onCode) => {
     const start = useCallback(async () => {
         try {
             // Android's prompt sends the app to the back, so asking on every return would never end.
-            const ask = asked.current
-                ? Camera.getCameraPermissionsAsync
-                : Camera.requestCameraPermissionsAsync;
+            const known = asked.current ? await Camera.getCameraPermissionsAsync() : null;
             asked.current = true;
-            const [{ granted }] = await Promise.all([ask(), decoderService.prepare()]);
+            const isSettled = known && known.status !== 'undetermined';
+            const { granted } = isSettled ? known : await Camera.requestCameraPermissionsAsync();
+            if (granted) await decoderService.prepare();
             setAccess(granted ? 'ready' : 'denied');
         } catch {
             setAccess('broken');
@@ -60,6 +61,7 @@ export const useScanner = (onCode) => {
         sawForeignCode: Boolean(foreignSeenAt),
         onScanned,
         onBroken: () => setAccess('broken'),
+        openSettings: systemService.openSettings,
         retry() {
             asked.current = false;
             start();

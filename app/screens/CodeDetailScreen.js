@@ -5,14 +5,12 @@ import { Header, Notice, OfflineStrip, Screen } from '../components/common';
 import { Dialog } from '../components/modals';
 import { useCodeActivation } from '../hooks/useCodeActivation';
 import { useCodeOutput } from '../hooks/useCodeOutput';
-import { systemService } from '../services/systemService';
 import { useConnectionStore } from '../stores/connectionStore';
 import { space } from '../utils/theme';
 
 export default function CodeDetailScreen({ navigation, code }) {
     const online = useConnectionStore((state) => state.online);
-    const trial = useConnectionStore(({ meta }) => meta?.trial);
-    const { poster, printing, share, sharing } = useCodeOutput(code);
+    const { poster, printing, share, sharing, openPage } = useCodeOutput(code);
     const activation = useCodeActivation();
     const open = (screen) => () => navigation.navigate(screen, { codeId: code.id });
 
@@ -48,12 +46,12 @@ export default function CodeDetailScreen({ navigation, code }) {
                         disabled={!online}
                         onPress={() => activation.toggle(code)}
                     />
-                    {trial && (
+                    {poster.trial && (
                         <Row
                             icon="open-outline"
                             title="Open as a stranger"
                             caption={code.url}
-                            onPress={() => systemService.openUrl(code.url)}
+                            onPress={openPage}
                         />
                     )}
                 </DividedRows>

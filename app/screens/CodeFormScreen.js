@@ -37,8 +37,8 @@ export default function CodeFormScreen({ navigation, code }) {
     );
 
     const deletion = useConfirmation(async () => {
-        guard.release();
         await remove(code.id);
+        guard.release();
         navigation.popToTop();
     });
 

@@ -41,7 +41,7 @@ export default function MyCodesScreen({ navigation }) {
     return (
         <Screen
             header={
-                <Header icon="qr-code" title="My Codes" subtitle="No number on show">
+                <Header icon="qr-code" title="My Codes" subtitle="Private contact">
                     <RoundAction
                         icon="chatbubbles-outline"
                         label="Inbox"

@@ -70,7 +70,6 @@ export default function OwnerChatScreen({ navigation, route }) {
                 <DraftField
                     label="Write a short reply"
                     text={reply.draft.text}
-                    readOnly={reply.sending}
                     onChangeText={(text) => type(roomId, text)}
                     onSubmitEditing={sendText}
                     style={layout.fill}

@@ -2,7 +2,6 @@ import { Button } from '../components/buttons';
 import { Header, Screen, StateCard } from '../components/common';
 import { Viewfinder } from '../components/scan';
 import { useScanner } from '../hooks/useScanner';
-import { systemService } from '../services/systemService';
 
 const PROBLEMS = {
     denied: {
@@ -17,7 +16,9 @@ const PROBLEMS = {
 
 /** A tab for owners, and a pushed screen for someone with no account. */
 export default function ScanScreen({ navigation, route }) {
-    const { access, retry, ...camera } = useScanner((slug) => navigation.navigate('SenderChat', { slug }));
+    const { access, retry, openSettings, ...camera } = useScanner((slug) =>
+        navigation.navigate('SenderChat', { slug }),
+    );
     const onBack = route.name === 'GuestScan' ? navigation.goBack : undefined;
     if (!PROBLEMS[access]) return <Viewfinder {...camera} onBack={onBack} />;
     return (
@@ -35,7 +36,7 @@ export default function ScanScreen({ navigation, route }) {
                 icon="camera-outline"
                 {...PROBLEMS[access]}
                 actionTitle="Open settings"
-                onAction={systemService.openSettings}
+                onAction={openSettings}
             >
                 <Button title="Try again" kind="plain" onPress={retry} />
             </StateCard>

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-const appFolder = fileURLToPath(new URL('..', import.meta.url));
+export const appFolder = fileURLToPath(new URL('..', import.meta.url));
 
 /** Runs the Expo CLI so that it contacts none of Expo's services. */
 export const runExpo = (args, env) =>

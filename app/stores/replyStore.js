@@ -1,10 +1,11 @@
 import {
     draftProblem,
-    editDraft,
     EMPTY_DRAFT,
     isInThread,
     retryIfLost,
+    saysTheSame,
     toSendError,
+    withoutSent,
 } from '@qr-messaging/core/chat/draft.js';
 import { roomService } from '../services/roomService';
 import { clock } from '../utils/clock';
@@ -12,16 +13,15 @@ import { randomId } from '../utils/randomId';
 import { createAccountStore } from './persistence';
 import { useRoomStore } from './roomStore';
 
-const NO_REPLY = { draft: EMPTY_DRAFT, error: null, sending: false };
+/** `attempt` is the last draft sent, with its `clientId`, until it shows in the thread. */
+const NO_REPLY = { draft: EMPTY_DRAFT, attempt: null, error: null, sending: false };
+
+const atRest = ([roomId, reply]) => [roomId, { ...reply, error: null, sending: false }];
 
 /** What the owner is writing in each chat. Apart from the chats, so that typing does not rewrite their cache. */
 export const useReplyStore = createAccountStore(
     'replies',
-    ({ replies }) => ({
-        replies: Object.fromEntries(
-            Object.entries(replies).map(([id, { draft }]) => [id, { ...NO_REPLY, draft }]),
-        ),
-    }),
+    ({ replies }) => ({ replies: Object.fromEntries(Object.entries(replies).map(atRest)) }),
     (set, get) => {
         const replyIn = (roomId) => get().replies[roomId] ?? NO_REPLY;
         const update = (roomId, change) =>
@@ -30,29 +30,41 @@ export const useReplyStore = createAccountStore(
         return {
             replies: {},
 
-            type: (roomId, text) =>
-                update(roomId, {
-                    draft: editDraft(replyIn(roomId).draft, { text, noteId: null }),
-                    error: null,
-                }),
+            type: (roomId, text) => update(roomId, { draft: { noteId: null, text }, error: null }),
 
             /** Sends the draft, with a note if one was tapped. Sending the same thing again stores it once. */
             async send(roomId, noteId) {
-                const { draft: written, sending } = replyIn(roomId);
-                if (sending) return;
-                const chosen = noteId && noteId !== written.noteId ? editDraft(written, { noteId }) : written;
-                const problem = draftProblem(chosen);
+                const reply = replyIn(roomId);
+                if (reply.sending) return;
+                const draft = { ...reply.draft, noteId: noteId ?? reply.draft.noteId };
+                const problem = draftProblem(draft);
                 if (problem) return update(roomId, { error: { code: problem } });
-                const draft = { clientId: randomId(), ...chosen };
-                update(roomId, { draft, sending: true, error: null });
+                const isRepeat = reply.attempt && saysTheSame(draft, reply.attempt);
+                const attempt = { ...draft, clientId: isRepeat ? reply.attempt.clientId : randomId() };
+                update(roomId, { draft, attempt, sending: true, error: null });
                 try {
                     useRoomStore
                         .getState()
-                        .absorb(await retryIfLost(() => roomService.send(roomId, draft), clock));
+                        .absorb(await retryIfLost(() => roomService.send(roomId, attempt), clock));
                 } catch (error) {
-                    if (replyIn(roomId).draft === draft) update(roomId, { error: toSendError(error, clock) });
+                    if (replyIn(roomId).attempt !== attempt) return;
+                    update(roomId, { error: toSendError(error, clock), sending: false });
                 }
-                if (get().replies[roomId]) update(roomId, { sending: false });
+            },
+
+            /** Clears what has shown in its thread, by whichever way it came, and drafts whose chat is gone. */
+            settle(threads) {
+                for (const [roomId, { draft, attempt }] of Object.entries(get().replies)) {
+                    if (!threads[roomId]) {
+                        set({
+                            replies: Object.fromEntries(
+                                Object.entries(get().replies).filter(([id]) => id !== roomId),
+                            ),
+                        });
+                    } else if (attempt && isInThread(attempt, threads[roomId])) {
+                        update(roomId, { ...NO_REPLY, draft: withoutSent(draft, attempt) });
+                    }
+                }
             },
         };
     },
@@ -60,10 +72,4 @@ export const useReplyStore = createAccountStore(
 
 export const useReply = (roomId) => useReplyStore(({ replies }) => replies[roomId] ?? NO_REPLY);
 
-// A draft is done with once it shows in its thread, by whichever way it came, or its chat is gone.
-useRoomStore.subscribe(({ threads }) => {
-    if (!useRoomStore.persist.hasHydrated()) return;
-    const replies = Object.entries(useReplyStore.getState().replies);
-    const unsent = replies.filter(([id, { draft }]) => threads[id] && !isInThread(draft, threads[id]));
-    if (unsent.length < replies.length) useReplyStore.setState({ replies: Object.fromEntries(unsent) });
-});
+useRoomStore.subscribe(({ threads }) => useReplyStore.getState().settle(threads));

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@qr-messaging/core/limits.js';
 import { STRINGS } from '@qr-messaging/core/locales/index.js';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
+import { useReplyStore } from '../stores/replyStore';
 import {
     button,
     enterPhone,
@@ -72,6 +73,24 @@ test('a reply whose answer was lost is sent again and stored once', async () => 
     phone.losesAnswer = (request) => /^POST .*messages$/.test(request) && (sends += 1) === 1;
     await tap('On my way now');
     await waitFor(() => expect(sends).toBe(2));
+    expect((await stranger.messages()).filter(({ side }) => side === 'owner')).toHaveLength(1);
+});
+
+test('a reply sent again by hand after an undone edit is still stored once', async () => {
+    const { stranger } = await inChat();
+    // With the socket and the thread's answers gone too, nothing tells the app that its reply arrived.
+    phone.sockets.forEach((socket) => socket.removeAllListeners('message'));
+    phone.losesAnswer = (request) => request.endsWith('/messages');
+    await type(REPLY, 'Coming');
+    await tap('Send');
+    await waitFor(() => expect(useReplyStore.getState().replies[stranger.room.id].error).toBeTruthy());
+    await type(REPLY, 'Coming!');
+    await type(REPLY, 'Coming');
+
+    phone.losesAnswer = () => false;
+    await act(() => useReplyStore.getState().send(stranger.room.id));
+    await sees('Coming');
+    expect(await field(REPLY)).toHaveDisplayValue('');
     expect((await stranger.messages()).filter(({ side }) => side === 'owner')).toHaveLength(1);
 });
 

@@ -21,7 +21,9 @@ export const CodeRow = ({ code, canToggle, onOpen, onToggle }) => {
             >
                 <CodeIcon code={code} />
                 <View style={styles.words}>
-                    <Type variant="strong">{code.label}</Type>
+                    <Type variant="strong" numberOfLines={2}>
+                        {code.label}
+                    </Type>
                     <Type variant="small" tone="textMuted">
                         {describeCode(code)}
                     </Type>

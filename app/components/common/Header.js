@@ -24,6 +24,7 @@ export const Header = ({ title, subtitle, icon, emblem, onBack, backLabel = 'Bac
             <View style={styles.titles}>
                 <Type
                     level={1}
+                    numberOfLines={2}
                     variant={onBack ? 'subheading' : 'heading'}
                     tone="onBrand"
                     maxFontSizeMultiplier={1.4}

@@ -1,0 +1,2 @@
+export { default as CodeFormScreen } from './CodeFormScreen';
+export { default as OrderStickerScreen } from './OrderStickerScreen';

@@ -1,3 +1,4 @@
+import { STRINGS } from '../locales/index.js';
 import { FONT_CSS } from './typesetting.js';
 
 // Browsers offer the title as the PDF's file name, so it says nothing about the owner.
@@ -13,7 +14,7 @@ const BLANK_FOOT_MM = 1;
 export const printDocument = ({ pages, widthMm, heightMm, locale }) => {
     const viewBox = `0 0 ${widthMm} ${heightMm - BLANK_FOOT_MM}`;
     return (
-        `<!doctype html><html lang="${locale}"><head><meta charset="utf-8"><title>${TITLE}</title><style>` +
+        `<!doctype html><html lang="${STRINGS[locale].tag}"><head><meta charset="utf-8"><title>${TITLE}</title><style>` +
         `@page{size:${widthMm}mm ${heightMm}mm;margin:0}body{margin:0}` +
         `svg{display:block;width:${widthMm}mm;max-width:100%;margin:0 auto}svg+svg{break-before:page}` +
         `${FONT_CSS}</style></head><body>` +

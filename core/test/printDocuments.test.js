@@ -45,7 +45,7 @@ test('the wording is the purpose’s, in the owner’s language, with the URL', 
             const html = renderPrintLayout({ layout: 'a6', ...CODE, locale, purpose });
             const expected = [question[purpose], action[purpose] ?? action.any, reassurance, CODE.url];
             assert.equal(wordingOf(html), expected.join(' '));
-            assert.ok(html.includes(`<html lang="${locale}">`));
+            assert.ok(html.includes(`<html lang="${STRINGS[locale].tag}">`));
         }
     }
 });

@@ -20,6 +20,10 @@ module.exports = {
         // A backup would copy the session token and the chats to a vendor's cloud.
         allowBackup: false,
         permissions: ['android.permission.VIBRATE'],
+        blockedPermissions: [
+            'android.permission.READ_EXTERNAL_STORAGE',
+            'android.permission.WRITE_EXTERNAL_STORAGE',
+        ],
         intentFilters: codeHost
             ? [
                   {

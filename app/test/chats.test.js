@@ -78,11 +78,12 @@ test('a reply whose answer was lost is sent again and stored once', async () => 
 
 test('a reply sent again by hand after an undone edit is still stored once', async () => {
     const { stranger } = await inChat();
-    // With the socket and the thread's answers gone too, nothing tells the app that its reply arrived.
+    // With the socket and every answer gone too, nothing tells the app that its reply arrived.
     phone.sockets.forEach((socket) => socket.removeAllListeners('message'));
-    phone.losesAnswer = (request) => request.endsWith('/messages');
     await type(REPLY, 'Coming');
-    await tap('Send');
+    const send = await button('Send');
+    phone.losesAnswer = () => true;
+    fireEvent.press(send);
     await waitFor(() => expect(useReplyStore.getState().replies[stranger.room.id].error).toBeTruthy());
     await type(REPLY, 'Coming!');
     await type(REPLY, 'Coming');

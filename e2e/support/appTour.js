@@ -6,9 +6,10 @@ const LONG_LABEL = 'W'.repeat(30);
 /** Runs in the page: waits for fonts and for every fade, since colours are wrong part-way through one. */
 const settle = async () => {
     const fading = (node) => !['0', '0.5', '1'].includes(getComputedStyle(node).opacity);
+    const dialogIsOpening = () => document.querySelector('[aria-modal]:not([role=dialog])');
     await document.fonts.ready;
     do await new Promise(requestAnimationFrame);
-    while ([...document.querySelectorAll('div')].some(fading));
+    while (dialogIsOpening() || [...document.querySelectorAll('div')].some(fading));
 };
 
 const tourSignedOut = async (app, stop) => {

@@ -48,21 +48,23 @@ const INNOCENT = [
     whole('(?<=\\b[a-z])\\d{1,2}(?=,? )'),
 ];
 
-/** "Bays 101, 102, 103" and "1203-1205": a few numbers that rise in small steps, or a list of short ones. */
-const isListOfPlaces = (run) => {
-    const groups = run.split(/\D+/).filter(Boolean);
-    if (/^[+(0]/.test(run) || groups.length < 2 || /[^\d\s.,/~、-]/.test(run)) return false;
-    const rises = groups
-        .slice(1)
-        .every((group, index) => group - groups[index] > 0 && group - groups[index] <= 20);
-    const pieces = run.split(/[,.] |、/).map((piece) => piece.replace(/\D/g, ''));
-    const isProse =
-        pieces.every((piece) => piece.length < MIN_DIGITS) && pieces.some((piece) => piece.length > 1);
-    const isDialled = /^\d{3}\D+\d{3,4}\D+\d{4}$/.test(run);
-    return (rises && groups.every((group) => group.length <= 4)) || (isProse && !isDialled);
+const countDigits = (text) => text.match(EACH_DIGIT)?.length ?? 0;
+
+/** "204 205 206" and "1203-1205". */
+const risesInSmallSteps = (numbers) => {
+    const [first, ...rest] = numbers.split(/\D+/).map(Number);
+    const steps = rest.map((number, index) => number - (index ? rest[index - 1] : first));
+    return first < 10_000 && steps.every((step) => step > 0 && step <= 20);
 };
 
-const countDigits = (text) => text.match(EACH_DIGIT)?.length ?? 0;
+/** Neighbouring bays, or short numbers set apart by commas as in a sentence. */
+const isListOfPlaces = (run) => {
+    if (!/^[1-9][\d\s.,/~、-]+$/.test(run)) return false;
+    const items = run.split(/[,.] |、/);
+    const looksDialled = /^\d{3}\D+\d{3,4}\D+\d{4}$/.test(run) || items.every((item) => item.length === 1);
+    if (looksDialled) return risesInSmallSteps(run);
+    return items.every((item) => countDigits(item) < MIN_DIGITS || risesInSmallSteps(item));
+};
 
 /** Finds a run of seven or more digits, in figures or in words, that has no other meaning. */
 export const findPhoneNumber = (text) => {

@@ -21,7 +21,7 @@ export const buildHttpServer = (context) => {
     const refuse = (error, request, reply) => {
         const refusal = toRefusal(error, log);
         if (refusal.details.retryAfter) reply.header('retry-after', refusal.details.retryAfter);
-        reply.code(refusal.status).send(refusal.toJSON());
+        reply.code(refusal.status).headers(HEADERS).send(refusal.toJSON());
     };
 
     const server = Fastify({

@@ -38,8 +38,13 @@ export const QrPoster = ({ ref, url, purpose, iconKey, strings: { card, tag }, t
                 />
             </View>
             <Type variant="caption" tone="ink" centred lang={tag}>
-                {trial ? card.trial : card.reassurance}
+                {card.reassurance}
             </Type>
+            {trial && (
+                <Type variant="caption" tone="ink" centred lang={tag}>
+                    {card.trial}
+                </Type>
+            )}
         </View>
     );
 };

@@ -37,11 +37,11 @@ export const createAlertDispatcher = (context) => {
             if (schedule.count === MAX_ALERTS) await stopExhausted(tx, emit, alert, now);
             if (outcome === 'delivered' && alert.deliveredAt === null) {
                 const { roomId: id, ownerId, codeId, senderTokenHash } = alert;
+                const room = { id, ownerId, codeId, senderTokenHash };
                 await recordDelivery(
                     tx,
                     emit,
-                    { id, ownerId, codeId, senderTokenHash },
-                    [alert.messageId],
+                    { room, recipient: 'owner', messageIds: [alert.messageId] },
                     now,
                 );
             }

@@ -53,11 +53,7 @@ const threadOf = async (context, { side }, room) => {
         },
         onReceived: () =>
             undelivered.length &&
-            markDelivered(
-                context,
-                room,
-                undelivered.map(({ id }) => id),
-            ),
+            markDelivered(context, { room, recipient: side, messageIds: undelivered.map(({ id }) => id) }),
     };
 };
 

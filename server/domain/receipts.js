@@ -5,19 +5,19 @@ import { roomView } from './views.js';
 
 const readInput = z.object({ upTo: z.int().min(1).optional() });
 
-/** `room` needs only its `id` and who is in it. */
-export const recordDelivery = async (tx, emit, room, messageIds, now) => {
+/** `room` needs only its `id` and who is in it. `recipient` is the side that now has the messages. */
+export const recordDelivery = async (tx, emit, { room, recipient, messageIds }, now) => {
     const changed = [];
     for (const id of messageIds) {
         if (await tx.messages.markDelivered({ id, now })) changed.push(id);
     }
-    if (changed.length) emit({ type: 'delivered', room, messageIds: changed, at: now });
+    if (changed.length) emit({ type: 'delivered', room, recipient, messageIds: changed, at: now });
 };
 
 /** For messages that the other side's device is known to have. A failure only leaves them as Sent. */
-export const markDelivered = (context, room, messageIds) =>
+export const markDelivered = (context, delivery) =>
     context
-        .commit((tx, emit) => recordDelivery(tx, emit, room, messageIds, context.clock.now()))
+        .commit((tx, emit) => recordDelivery(tx, emit, delivery, context.clock.now()))
         .catch((error) => context.log.fault('receipts', error));
 
 /** `upTo` is the last position that was on screen, so a message that crosses the read keeps alerting. */

@@ -1,8 +1,10 @@
 /** All that leaves the server about a stored thing. A field that is not named here is never sent. */
 import { MAX_SENDER_MESSAGES } from '@qr-messaging/core/limits.js';
 import { codeUrl } from '@qr-messaging/core/links.js';
+import { remembered } from '../remembered.js';
 
-export const isoTime = (time) => (time === null ? null : new Date(time).toISOString());
+// One send shows the same few times to both sides, and formatting a date is slow.
+export const isoTime = remembered((time) => (time === null ? null : new Date(time).toISOString()));
 
 const reminders = ({ state, unreadCount, liveAlerts }) => {
     if (state === 'closed' || !unreadCount) return 'idle';

@@ -78,8 +78,9 @@ export class Connection {
         }, DELIVERY_PING_DELAY_MS);
     }
 
+    /** `text` is the event's frame, if this side gets one. */
     pass(event, text) {
-        this.#write(text);
+        if (text) this.#write(text);
         if (event.type === 'message' && event.message.side !== this.caller.side) this.#awaitDelivery(event);
         for (const id of event.messageIds ?? []) this.#unconfirmed?.delete(id);
     }
@@ -90,7 +91,7 @@ export class Connection {
         for (const [id, { room, ping }] of this.#unconfirmed ?? []) {
             if (!(ping <= Number(data))) break;
             this.#unconfirmed.delete(id);
-            markDelivered(this.context, room, [id]);
+            markDelivered(this.context, { room, recipient: this.caller.side, messageIds: [id] });
         }
     }
 

@@ -11,7 +11,7 @@ const status = ({ type, room, messageIds, at }) => ({
 /** For each kind of event, the frame that one side gets, if any. */
 export const FRAMES = {
     message: (event, side) => ({ type: 'message', ...sentView(event, side) }),
-    delivered: status,
+    delivered: (event, side) => side !== event.recipient && status(event),
     read: (event, side) => ({ ...status(event), room: roomView(event.room, side) }),
     closed: ({ room }, side) => ({
         type: 'closed',

@@ -9,9 +9,9 @@ export const createHub = () => {
 
     const pass = (event, channel, side) => {
         const connections = channels.get(channel);
-        const frame = connections && FRAMES[event.type](event, side);
-        if (!frame) return;
-        const text = JSON.stringify(frame);
+        if (!connections) return;
+        const frame = FRAMES[event.type](event, side);
+        const text = frame && JSON.stringify(frame);
         for (const connection of connections) connection.pass(event, text);
     };
 

@@ -137,7 +137,8 @@ test('a connected app makes a message Delivered though the gateway is down', asy
     const { server } = await withFlakyGateway(t);
     const { token, code, sender } = await server.startChat();
     const owner = await server.connect({ token });
+    const senderSocket = await server.connect({ slug: code.slug, senderToken: sender });
     const { message } = await succeeded(server.send(code, sender, { text: 'Private words' }));
-    assert.deepEqual((await owner.next('status')).messageIds, [message.id]);
+    assert.deepEqual((await senderSocket.next('status')).messageIds, [message.id]);
     assert.equal((await owner.next('alert')).payload.body, 'New message');
 });

@@ -162,7 +162,7 @@ test('10. a declined card fails the order and keeps the form; the approved card 
     await app.row('Blue car').click();
     await app.tap('Order Sticker');
     await app.radio('2').click();
-    await app.field('Shipping name').fill('Ana Ruiz');
+    await app.field('Shipping name').fill('Test Recipient');
     await app.field('Shipping address').fill('12 Elm Street\nSpringfield');
 
     await app.enterCard('4000-0000-0000-0002');
@@ -170,7 +170,7 @@ test('10. a declined card fails the order and keeps the form; the approved card 
     await app.sees('Payment failed');
     assert.deepEqual(await orders(), [{ quantity: 2, status: 'failed' }]);
     assert.ok(await app.radio('2').isChecked());
-    assert.equal(await app.field('Shipping name').inputValue(), 'Ana Ruiz');
+    assert.equal(await app.field('Shipping name').inputValue(), 'Test Recipient');
     assert.equal(await app.field('Shipping address').inputValue(), '12 Elm Street\nSpringfield');
 
     await app.enterCard('4242 4242 4242 4242');

@@ -22,7 +22,7 @@ const openOrder = async () => {
 };
 
 const enterCard = async (number) => {
-    await type('Shipping name', 'Ana Ruiz');
+    await type('Shipping name', 'Test Recipient');
     await type('Shipping address', '12 Elm Street');
     await tap('Pay');
     await type('Card number', number);

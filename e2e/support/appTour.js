@@ -42,7 +42,7 @@ const tourCodes = async (app, stop) => {
 
 const tourOrder = async (app, stop) => {
     await app.tap('Order Sticker');
-    await app.field('Shipping name').fill('Ana Ruiz');
+    await app.field('Shipping name').fill('Test Recipient');
     await app.field('Shipping address').fill('12 Elm Street\nSpringfield');
     await stop('order', app.button('Pay'));
     await app.enterCard('4242 4242 4242 4242');

@@ -21,7 +21,7 @@ export const formatTimeLeft = (milliseconds) => {
 export const lastUnreadPosition = ({ messages }, side) =>
     messages.filter((message) => message.side !== side && !message.readAt).pop()?.position ?? 0;
 
-export const newerRoom = (known, incoming) =>
+const newerRoom = (known, incoming) =>
     !incoming || known?.version > incoming.version ? known : { ...known, ...incoming };
 
 const withReceipts = (message, other) => ({

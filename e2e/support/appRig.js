@@ -37,7 +37,7 @@ export const readQr = async (png) => {
 };
 
 /** The app in one tab, by what a person sees on it. Screens lower in the stack are hidden from roles. */
-export const appOn = (page, server) => {
+const appOn = (page, server) => {
     const byRole = (role) => (name) => page.getByRole(role, { name, exact: true });
     const app = {
         page,

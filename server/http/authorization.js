@@ -7,7 +7,7 @@ const credentials = ({ headers }) => {
     return { scheme: scheme.toLowerCase(), token };
 };
 
-export const ownerOf = (context, request) => {
+const ownerOf = (context, request) => {
     const { scheme, token } = credentials(request);
     if (scheme !== 'bearer') throw new Refusal('unauthorized');
     return identifyOwner(context, token);

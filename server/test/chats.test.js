@@ -128,9 +128,10 @@ test('a reply is Delivered only once the sender’s device has it', async (t) =>
     await succeeded(reply(server, chat));
     // A live socket has had time to confirm a later message, so the first was not merely slow.
     const other = await server.startChat();
-    const awake = await server.connect({ slug: other.code.slug, senderToken: other.sender });
+    await server.connect({ slug: other.code.slug, senderToken: other.sender });
+    const author = await server.connect({ token: other.token });
     const { message } = await succeeded(reply(server, other));
-    await awake.next('status', ({ messageIds }) => messageIds[0] === message.id);
+    await author.next('status', ({ messageIds }) => messageIds[0] === message.id);
     assert.equal(await lastDelivery(), null);
 
     await server.thread(room, { sender });
